@@ -1,0 +1,47 @@
+"""Settings, read from environment variables and from a `.env` file in the working directory."""
+
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_JWT_SECRET_BYTES = 32
+MIN_JWT_SECRET_DISTINCT_CHARACTERS = 10
+
+
+class StorageSettings(BaseSettings):
+    """Settings that every command needs."""
+
+    model_config = SettingsConfigDict(env_file=".env", extra="ignore")
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    data_directory: Path = Path("data")
+
+
+class ServerSettings(StorageSettings):
+    """Settings that only the API server needs."""
+
+    jwt_secret: SecretStr
+    smtp_url: SecretStr | None = None
+    mail_from: str = "Roadcue <roadcue@localhost>"
+    google_client_ids: Annotated[list[str], NoDecode] = []
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def validate_jwt_secret(cls, jwt_secret: SecretStr) -> SecretStr:
+        secret_bytes = jwt_secret.get_secret_value().encode()
+        if (
+            len(secret_bytes) < MIN_JWT_SECRET_BYTES
+            or len(set(secret_bytes)) < MIN_JWT_SECRET_DISTINCT_CHARACTERS
+        ):
+            raise ValueError(
+                f"must be at least {MIN_JWT_SECRET_BYTES} random bytes; "
+                "generate one with `openssl rand -hex 32`"
+            )
+        return jwt_secret
+
+    @field_validator("google_client_ids", mode="before")
+    @classmethod
+    def split_client_ids(cls, client_ids: str | list[str]) -> list[str]:
+        return client_ids.replace(",", " ").split() if isinstance(client_ids, str) else client_ids
