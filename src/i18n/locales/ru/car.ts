@@ -1,0 +1,3 @@
+import type { car as english } from '../en/car';
+
+export const car: typeof english = {};

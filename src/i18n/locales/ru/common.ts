@@ -1,0 +1,31 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  locale: 'ru',
+  decimalSeparator: ',',
+  alertTypes: {
+    fixed: 'Камера скорости',
+    mobile_fixed_spot: 'Передвижная камера',
+    average_speed: 'Камера средней скорости',
+    red_light: 'Камера на светофоре',
+    fixed_camera: 'Камера',
+    mobile_radar: 'Мобильный радар',
+    police_check: 'Пост ДПС',
+    closure: 'Перекрытие',
+    road_works: 'Ремонт дороги',
+    accident: 'Авария',
+    hazard: 'Опасность',
+  },
+  units: { meters: 'м', kilometers: 'км', kmh: 'км/ч', minutes: 'мин', hours: 'ч', days: 'д' },
+  justNow: 'только что',
+  formatAge: (duration) => `${duration} назад`,
+  tabs: { drive: 'В пути', events: 'События', profile: 'Профиль' },
+  back: 'Назад',
+  cancel: 'Отмена',
+  close: 'Закрыть',
+  delete: 'Удалить',
+  loading: 'Загрузка',
+  retry: 'Повторить',
+  save: 'Сохранить',
+  saveFailed: 'Не удалось сохранить. Освободите место на телефоне.',
+};

@@ -1,0 +1,15 @@
+import type { Unsubscribe } from '../types/common';
+
+export type HapticFeedback = 'selection' | 'success' | 'warning';
+
+export interface Device {
+  getTimeMs: () => number;
+  createUuid: () => string;
+  /** The phone's preferred languages as ISO 639-1 codes, best first. */
+  getLanguageCodes: () => string[];
+  isInForeground: () => boolean;
+  subscribeToForeground: (listener: (isInForeground: boolean) => void) => Unsubscribe;
+  setKeepAwake: (isEnabled: boolean) => void;
+  playHaptic: (feedback: HapticFeedback) => void;
+  hideSplashScreen: () => void;
+}
