@@ -1,0 +1,44 @@
+/** Packages that ship only ES modules, which Jest must transform. */
+const ES_MODULE_PACKAGES = [
+  '@shopify/flash-list',
+  'cheap-ruler',
+  'fast-check',
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+  'make-plural',
+  'pure-rand',
+  'supercluster',
+];
+
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const sharedConfig = {
+  roots: ['app', 'bench', 'dev', 'plugins', 'scripts', 'src', 'test'].map(
+    (name) => `<rootDir>/${name}`,
+  ),
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+  ),
+};
+
+module.exports = {
+  // The first test of a run transforms React Native, which takes longer than the default timeout.
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/platform/native/'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'react-native',
+      preset: 'jest-expo',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],
+      testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
+    },
+  ],
+};
