@@ -1,8 +1,8 @@
-import type { Translations } from '../i18n';
+import { resolveLanguage, TRANSLATIONS, type Translations } from '../i18n';
 import type { Platform } from '../platform';
-import type { Stores } from '../stores';
+import { createStores, type Stores } from '../stores';
 import type { Language } from '../types/settings';
-import type { ApiClient } from './api/apiClient';
+import { createApiClient, type ApiClient } from './api/apiClient';
 
 /** What every service is built from. Nothing in it imports React Native, so it also runs in Node. */
 export interface ServiceContext {
@@ -18,4 +18,17 @@ export interface Service {
   start: () => Promise<void>;
   /** Releases every subscription, timer and socket. */
   stop: () => void;
+}
+
+export function createServiceContext(platform: ServiceContext['platform']): ServiceContext {
+  const stores = createStores();
+  const getLanguage = (): Language =>
+    resolveLanguage(stores.settings.getState().language, stores.device.getState().systemLanguage);
+  return {
+    platform,
+    stores,
+    api: createApiClient(platform.config.apiUrl, platform.network),
+    getLanguage,
+    getTranslations: () => TRANSLATIONS[getLanguage()],
+  };
 }
