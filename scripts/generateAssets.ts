@@ -1,0 +1,25 @@
+/** Renders `assets/images/` from the SVG sources and the theme. */
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+import { Resvg } from '@resvg/resvg-js';
+
+import { createMapImages } from './assets/mapImages';
+
+const FONT_FILES = [
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
+  '@expo-google-fonts/quicksand/700Bold/Quicksand_700Bold.ttf',
+].map((path) => require.resolve(path));
+
+function writeAsset(path: string, content: Uint8Array): void {
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(path, content);
+}
+
+for (const { name, widthPx, svg } of createMapImages()) {
+  const renderer = new Resvg(svg, {
+    fitTo: { mode: 'width', value: widthPx },
+    font: { fontFiles: FONT_FILES, loadSystemFonts: false },
+  });
+  writeAsset(`assets/images/${name}.png`, renderer.render().asPng());
+}
