@@ -1,0 +1,1 @@
+"""The road network, and the approach maps that tell the app which roads lead to a target."""
