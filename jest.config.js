@@ -11,7 +11,7 @@ const ES_MODULE_PACKAGES = [
   'supercluster',
 ];
 
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const sharedConfig = {
   roots: ['app', 'bench', 'dev', 'plugins', 'scripts', 'src', 'test'].map(
@@ -29,6 +29,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      transform,
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/platform/native/'],
     },
