@@ -18,3 +18,6 @@ export const TOUCH_TARGETS = { standard: 44, driving: 52 } as const;
 
 /** Width at which text content stops growing in landscape, in points. */
 export const MAX_CONTENT_WIDTH = 520;
+
+/** Height of the tab bar above the bottom safe-area inset, in points. */
+export const TAB_BAR_HEIGHT = 58;
