@@ -1,3 +1,30 @@
+"""The map import command."""
+
+from pathlib import Path
+from typing import Annotated
+
 import typer
+from rich.progress import BarColumn, Progress, TextColumn, TimeElapsedColumn
+
+from roadcue.command_runner import load_settings, run_command
+from roadcue.config import StorageSettings
+from roadcue.database import open_transaction
+from roadcue.maps.importer import import_map
 
 commands = typer.Typer()
+
+
+@commands.command("import-map")
+def import_map_file(
+    osm_path: Annotated[Path, typer.Argument(metavar="FILE.osm.pbf", exists=True, dir_okay=False)],
+) -> None:
+    """Replace the roads, places and routing graph with those of an OpenStreetMap extract."""
+    settings = load_settings(StorageSettings)
+
+    async def run_import(progress: Progress) -> None:
+        async with open_transaction(settings.database_url) as session:
+            await import_map(session, osm_path, settings.data_directory, progress)
+
+    with Progress(TextColumn("{task.description}"), BarColumn(), TimeElapsedColumn()) as progress:
+        run_command(run_import(progress))
+    typer.echo(f"Imported {osm_path.name}. Running servers now use it.")

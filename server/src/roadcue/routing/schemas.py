@@ -64,6 +64,7 @@ class Route(BaseModel):
     distance_m: int
     duration_s: int
     camera_ids: list[str] = Field(description="Cameras that enforce the route, in driving order.")
+    camera_distances_m: list[int] = Field(description="Each camera's distance along the route.")
     event_ids: list[str] = Field(description="Active events on the route, in driving order.")
     steps: list[RouteStep]
 
