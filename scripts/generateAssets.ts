@@ -1,10 +1,12 @@
-/** Renders `assets/images/` from the SVG sources and the theme. */
+/** Renders `assets/images/` from `assets/sources/` and the theme, and synthesizes `assets/sounds/`. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
+import { createAppImages } from './assets/appImages';
 import { createMapImages } from './assets/mapImages';
+import { createSounds } from './assets/sounds';
 
 const FONT_FILES = [
   '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
@@ -16,10 +18,14 @@ function writeAsset(path: string, content: Uint8Array): void {
   writeFileSync(path, content);
 }
 
-for (const { name, widthPx, svg } of createMapImages()) {
+for (const { name, widthPx, svg } of [...createAppImages(), ...createMapImages()]) {
   const renderer = new Resvg(svg, {
     fitTo: { mode: 'width', value: widthPx },
     font: { fontFiles: FONT_FILES, loadSystemFonts: false },
   });
   writeAsset(`assets/images/${name}.png`, renderer.render().asPng());
+}
+
+for (const { name, wav } of createSounds()) {
+  writeAsset(`assets/sounds/${name}.wav`, wav);
 }

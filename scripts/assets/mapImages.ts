@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import glyphCodePoints from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
 
-import { ALERT_SYMBOLS, COLORS } from '../../src/theme';
+import { ALERT_SYMBOLS } from '../../src/theme/alertSymbols';
+import { COLORS } from '../../src/theme/colors';
 import {
   CLUSTER_THRESHOLDS,
   CURSOR_SIZE,
@@ -28,7 +29,7 @@ function createImage(name: string, size: number, content: string): ImageFile {
   };
 }
 
-export function drawGlyph(
+function drawGlyph(
   glyph: keyof typeof glyphCodePoints,
   center: number,
   size: number,
