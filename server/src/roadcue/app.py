@@ -16,6 +16,7 @@ from roadcue.error_handlers import register_error_handlers
 from roadcue.errors import ErrorResponse
 from roadcue.events.router import router as events_router
 from roadcue.places.router import router as places_router
+from roadcue.realtime.openapi import add_message_schemas
 from roadcue.realtime.router import router as realtime_router
 from roadcue.routing.router import router as routing_router
 from roadcue.users.router import router as users_router
@@ -44,6 +45,7 @@ def create_base_app() -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    add_message_schemas(app)
     return app
 
 
