@@ -2,9 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { User } from '../types/api';
 
+export type SessionUser = Pick<User, 'id' | 'nickname' | 'email'>;
+
 export interface SessionState {
   /** `null` for a guest. */
-  user: User | null;
+  user: SessionUser | null;
 }
 
 export function createSessionStore(): StoreApi<SessionState> {

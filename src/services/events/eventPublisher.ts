@@ -1,0 +1,60 @@
+import type { Unsubscribe } from '../../types/common';
+import type { WriteQueue } from '../queue/writeQueue';
+import { createTimer } from '../scheduling/timer';
+import type { Service, ServiceContext } from '../serviceContext';
+import type { EventCache } from './eventCache';
+import { projectEvents } from './projectEvents';
+
+/** Keeps the event store equal to the cache plus the queue, and removes events as they expire. */
+export function createEventPublisher(
+  context: ServiceContext,
+  cache: EventCache,
+  queue: WriteQueue,
+): Service {
+  const { platform, stores } = context;
+  const expiryTimer = createTimer(context, publishEvents);
+  let subscriptions: Unsubscribe[] = [];
+
+  function publishEvents(): void {
+    const phoneTimeMs = platform.device.getTimeMs();
+    const { clockOffsetMs } = stores.events.getState();
+    const projection = projectEvents({
+      events: cache.getEvents(),
+      feedback: cache.getFeedback(),
+      writes: queue.getWrites(),
+      user: stores.session.getState().user,
+      hiddenDriverIds: stores.settings.getState().hiddenDrivers.map(({ id }) => id),
+      phoneTimeMs,
+      clockOffsetMs,
+    });
+    expiryTimer.cancel();
+    if (projection.events.length > 0) {
+      const expiryTimesMs = projection.events.map((event) => Date.parse(event.expires_at));
+      expiryTimer.schedule(Math.min(...expiryTimesMs) - (phoneTimeMs + clockOffsetMs));
+    }
+    stores.events.setState(projection);
+  }
+
+  return {
+    async start() {
+      subscriptions = [
+        cache.subscribe(publishEvents),
+        queue.subscribe(publishEvents),
+        stores.session.subscribe(publishEvents),
+        // Timers do not run while the app is suspended, so expiry is checked when it returns.
+        stores.device.subscribe(publishEvents),
+        stores.settings.subscribe((settings, previous) => {
+          if (settings.hiddenDrivers !== previous.hiddenDrivers) publishEvents();
+        }),
+        stores.events.subscribe((state, previous) => {
+          if (state.clockOffsetMs !== previous.clockOffsetMs) publishEvents();
+        }),
+      ];
+      publishEvents();
+    },
+    stop() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      expiryTimer.cancel();
+    },
+  };
+}

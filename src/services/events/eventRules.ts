@@ -1,0 +1,14 @@
+import type { Coordinates } from '../../types/geo';
+import type { Direction } from '../../types/events';
+
+// The server enforces these limits. The app knows them to explain a refusal before the tap.
+export const MAX_REPORT_DISTANCE_M = 1_000;
+export const MAX_VOTE_DISTANCE_M = 2_000;
+export const MAX_COMMENT_LENGTH = 140;
+
+export const EVENT_LIST_RADIUS_M = 20_000;
+
+/** `mapPoint` is the long-pressed point, when the report is not at the car's position. */
+export function getDefaultDirection(courseDeg: number | null, mapPoint?: Coordinates): Direction {
+  return courseDeg === null || mapPoint ? 'both' : 'same';
+}

@@ -1,0 +1,71 @@
+import type { Unsubscribe } from '../../types/common';
+import type { ServiceContext } from '../serviceContext';
+import { computeRetryDelayMs } from './backoff';
+import { createTimer } from './timer';
+
+export interface SyncTask {
+  /** Runs the task now and whenever the app goes online or returns to the foreground. */
+  start: () => void;
+  stop: () => void;
+  /** Runs the task now, or after the run in progress. Resolves when it has finished or failed. */
+  requestRun: () => Promise<void>;
+}
+
+/**
+ * Runs `synchronize` while the app is online, one run at a time. A run that rejects is repeated
+ * with exponential backoff and jitter.
+ */
+export function createSyncTask(
+  context: ServiceContext,
+  synchronize: () => Promise<void>,
+): SyncTask {
+  const { device } = context.stores;
+  const retryTimer = createTimer(context, requestRun);
+  let unsubscribe: Unsubscribe | null = null;
+  let lastRun = Promise.resolve();
+  let isRunQueued = false;
+  let failureCount = 0;
+
+  async function runOnce(): Promise<void> {
+    isRunQueued = false;
+    retryTimer.cancel();
+    if (!unsubscribe || !device.getState().isOnline) {
+      return;
+    }
+    try {
+      await synchronize();
+      failureCount = 0;
+    } catch {
+      if (unsubscribe) {
+        retryTimer.schedule(computeRetryDelayMs(failureCount++));
+      }
+    }
+  }
+
+  function requestRun(): Promise<void> {
+    if (!isRunQueued) {
+      isRunQueued = true;
+      lastRun = lastRun.then(runOnce);
+    }
+    return lastRun;
+  }
+
+  return {
+    start() {
+      unsubscribe = device.subscribe((state, previous) => {
+        const hasReconnected = state.isOnline && !previous.isOnline;
+        if (hasReconnected || (state.isInForeground && !previous.isInForeground)) {
+          failureCount = 0;
+          void requestRun();
+        }
+      });
+      void requestRun();
+    },
+    stop() {
+      unsubscribe?.();
+      unsubscribe = null;
+      retryTimer.cancel();
+    },
+    requestRun,
+  };
+}
