@@ -94,6 +94,22 @@ export function getPointAt(polyline: Polyline, offsetM: number): PolylinePoint |
   return interpolatePoint(start, end, segmentIndex, fraction);
 }
 
+/** Returns the part between two offsets, measured from `fromM`. */
+export function slicePolyline(polyline: Polyline, fromM: number, toM: number): Polyline {
+  const start = getPointAt(polyline, fromM);
+  const end = getPointAt(polyline, Math.min(toM, polyline.lengthM));
+  if (!start || !end) return { vertices: [], lengthM: 0 };
+  const innerVertices = polyline.vertices.slice(start.segmentIndex + 1, end.segmentIndex + 1);
+  return {
+    vertices: [start, ...innerVertices, end].map(({ lat, lon, offsetM }) => ({
+      lat,
+      lon,
+      offsetM: offsetM - fromM,
+    })),
+    lengthM: end.offsetM - fromM,
+  };
+}
+
 /** Returns the nearest point of each segment within `maxDistanceM`, in driving order. */
 export function projectOntoSegments(
   polyline: Polyline,

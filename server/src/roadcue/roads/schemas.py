@@ -4,8 +4,24 @@ from pydantic import BaseModel, Field
 
 
 class ApproachMap(BaseModel):
-    """The roads that lead to a set of cameras or events, and the roads easily mistaken for them."""
+    """The roads that lead to a set of cameras or events, and the roads easily mistaken for them.
 
-    roads: list[str] = Field(description="One encoded record for each road.")
-    cells: dict[str, list[int]] = Field(description="Indexes in `roads`, by 0.01° grid cell.")
+    Shape `i` is driven forward as road `2i` and backward as road `2i + 1`. The layout is columnar
+    and stores differences, because that compresses best.
+    """
+
+    origin: list[float] = Field(description="The `[lat, lon]` that all shapes are relative to.")
+    shapes: list[str] = Field(description="Encoded polylines with precision 5.")
+    flags: list[int] = Field(description="By shape: 1 for one-way, plus 2 for a tunnel.")
+    continuations: list[list[int]] = Field(
+        description="By road: where a car that keeps going is at its end, as the difference of "
+        "the road ids and an offset in meters. Empty when that leads to no target."
+    )
+    marks: list[list[int]] = Field(
+        description="By road: triples of an index in `target_ids`, an offset in meters, and 0 for "
+        "a target on the road or else the target's distance after a turn at that offset."
+    )
+    cells: dict[str, list[int]] = Field(
+        description="By 0.005° cell, as `row,column`: differences of the indexes of nearby shapes."
+    )
     target_ids: list[str] = Field(description="The targets that lie on a mapped road.")

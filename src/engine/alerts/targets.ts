@@ -1,0 +1,99 @@
+import type { AlertType } from '../../types/alerts';
+import type { Camera, CameraTile, EventType } from '../../types/api';
+import type { Coordinates } from '../../types/geo';
+import { createGridIndex } from '../geometry/gridIndex';
+import { createPolyline, type Polyline } from '../geometry/polyline';
+import { createLazyValue } from '../memoize';
+import { createRoadNetwork, type ApproachMap, type RoadNetwork } from '../roads/roadNetwork';
+
+/** A camera or a road event. */
+export interface Target extends Coordinates {
+  id: string;
+  type: AlertType;
+  isCamera: boolean;
+  /** Direction of the affected traffic; `null` for any. */
+  headingDeg: number | null;
+  limitKmh: number | null;
+}
+
+export interface Section {
+  id: string;
+  limitKmh: number | null;
+  polyline: Polyline;
+}
+
+/** The targets of one tile or of one event. Indexes are built on first use. */
+export interface TargetSet {
+  /** Returns at least the targets within `radiusM`, of those that `network` does not place. */
+  findUnmappedTargets(position: Coordinates, radiusM: number): readonly Target[];
+  /** Returns at least the targets within `radiusM`. */
+  findTargets(position: Coordinates, radiusM: number): readonly Target[];
+  getSections(): readonly Section[];
+  network: RoadNetwork | null;
+}
+
+function createTargetSet(
+  getTargets: () => readonly Target[],
+  approaches: ApproachMap | null,
+  getSections: () => readonly Section[],
+): TargetSet {
+  const getTargetsById = createLazyValue(() => {
+    const targetsById = new Map<string, Target>();
+    for (const target of getTargets()) targetsById.set(target.id, target);
+    return targetsById;
+  });
+  const network = approaches && createRoadNetwork(approaches, (id) => getTargetsById().get(id));
+  const getIndex = createLazyValue(() => createGridIndex(getTargets()));
+  const getUnmappedIndex = createLazyValue(() =>
+    network ? createGridIndex(getTargets().filter(({ id }) => !network.hasTarget(id))) : getIndex(),
+  );
+  return {
+    findUnmappedTargets: (position, radiusM) => getUnmappedIndex().findNear(position, radiusM),
+    findTargets: (position, radiusM) => getIndex().findNear(position, radiusM),
+    getSections,
+    network,
+  };
+}
+
+function createCameraTarget(camera: Camera): Target {
+  return {
+    id: camera.id,
+    type: camera.kind,
+    isCamera: true,
+    lat: camera.lat,
+    lon: camera.lon,
+    headingDeg: camera.heading_deg,
+    limitKmh: camera.speed_limit_kmh,
+  };
+}
+
+export function createCameraTargetSet(
+  tile: Pick<CameraTile, 'cameras' | 'sections' | 'approaches'>,
+): TargetSet {
+  const getTargets = createLazyValue(() => tile.cameras.map(createCameraTarget));
+  const getSections = createLazyValue(() =>
+    tile.sections.map((section) => ({
+      id: section.id,
+      limitKmh: section.speed_limit_kmh,
+      polyline: createPolyline(section.polyline),
+    })),
+  );
+  return createTargetSet(getTargets, tile.approaches, getSections);
+}
+
+interface TargetEvent extends Coordinates {
+  id: string;
+  type: EventType;
+  traffic_heading_deg: number | null;
+  approaches: ApproachMap | null;
+}
+
+export function createEventTargetSet(event: TargetEvent): TargetSet {
+  const { id, type, lat, lon, traffic_heading_deg: headingDeg } = event;
+  const targets = [{ id, type, isCamera: false, lat, lon, headingDeg, limitKmh: null }];
+  return createTargetSet(
+    () => targets,
+    event.approaches,
+    () => [],
+  );
+}

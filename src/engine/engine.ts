@@ -1,0 +1,204 @@
+import type { LocationFix } from '../types/geo';
+import { detectTargets } from './alerts/detection';
+import {
+  clearAlerts,
+  getDetectionRangeM,
+  toDriveAlert,
+  updateAlerts,
+  type AlertState,
+} from './alerts/lifecycle';
+import {
+  estimateLocalization,
+  ESTIMATION_DELAY_MS,
+  MAX_ESTIMATION_MS,
+  type Localization,
+} from './estimation';
+import { getDistanceM } from './geometry/spherical';
+import { createMemory, restoreAlerts, type EngineMemory } from './memory';
+import {
+  getMeasuredCarState,
+  KMH_PER_MPS,
+  MAX_FIX_AGE_MS,
+  updateMotion,
+  type CarState,
+  type Motion,
+} from './motion';
+import { INITIAL_ROAD_TRACKING, updateRoadTracking, type RoadTracking } from './roads/roadTracking';
+import {
+  getSectionProgress,
+  trackSection,
+  type SectionEntry,
+  type SectionTracking,
+} from './sections';
+import type { EngineContext, EngineEffect, EngineInput, EngineView } from './types';
+
+const MAX_SPEED_ACCURACY_M = 50;
+/** A less accurate fix comes from cell towers, as in a tunnel, and counts as no fix. */
+const MAX_POSITION_ACCURACY_M = 150;
+const OVERSPEED_TONE_INTERVAL_MS = 10_000;
+
+export interface EngineState {
+  view: EngineView;
+  /** Holds the last accepted fix. */
+  motion: Motion | null;
+  /** The localization at that fix, from which estimates start. */
+  measured: Localization | null;
+  /** The latest car state, measured or estimated. */
+  car: CarState | null;
+  alerts: AlertState;
+  section: SectionTracking | null;
+  sectionEntry: SectionEntry | null;
+  lastToneAtMs: number;
+}
+
+export interface EngineUpdate {
+  state: EngineState;
+  effects: EngineEffect[];
+}
+
+export function createEngineState(memory: EngineMemory | null = null): EngineState {
+  return {
+    view: {
+      position: null,
+      isEstimated: false,
+      courseDeg: null,
+      speedKmh: null,
+      limitKmh: null,
+      isOverspeed: false,
+      alerts: [],
+      section: null,
+    },
+    motion: null,
+    measured: null,
+    car: null,
+    alerts: restoreAlerts(memory),
+    section: null,
+    sectionEntry: memory?.sectionEntry ?? null,
+    lastToneAtMs: -Infinity,
+  };
+}
+
+function getSectionEntry(state: EngineState, section: SectionTracking | null, car: CarState) {
+  // An estimate can leave a section before the car does, so only a fix discards the entry.
+  if (!section && car.isEstimated) return state.sectionEntry;
+  if (!section && state.car?.courseDeg == null) return state.sectionEntry;
+  if (section?.enteredAtMs == null) return null;
+  if (section.enteredAtMs === state.sectionEntry?.enteredAtMs) return state.sectionEntry;
+  return { sectionId: section.section.id, enteredAtMs: section.enteredAtMs };
+}
+
+/** Updates the alerts and the section for a new car state, measured or estimated. */
+function advanceCar(
+  state: EngineState,
+  car: CarState,
+  roads: RoadTracking,
+  { targetSets, enabledTypes }: EngineContext,
+): EngineUpdate {
+  const rangeM = getDetectionRangeM(state.alerts, car);
+  const detections = detectTargets(targetSets, roads, car, rangeM).filter(({ target }) =>
+    enabledTypes.includes(target.type),
+  );
+  const { state: alerts, effects } = updateAlerts(state.alerts, detections, car);
+  const section = enabledTypes.includes('average_speed')
+    ? trackSection(state.section, car, targetSets, state.sectionEntry)
+    : null;
+  const sectionEntry = getSectionEntry(state, section, car);
+  if (effects.length > 0 || sectionEntry !== state.sectionEntry) {
+    effects.push({ type: 'save_memory', memory: createMemory(alerts, sectionEntry) });
+  }
+  return { state: { ...state, car, alerts, section, sectionEntry }, effects };
+}
+
+function applyFix(state: EngineState, fix: LocationFix, context: EngineContext): EngineUpdate {
+  const motion = updateMotion(state.motion, fix);
+  if (motion === state.motion || motion.fix !== fix) {
+    return { state: { ...state, motion }, effects: [] };
+  }
+  const car = getMeasuredCarState(motion);
+  const previousRoads = state.measured?.roads ?? INITIAL_ROAD_TRACKING;
+  const roads = updateRoadTracking(previousRoads, car, context.route, context.targetSets);
+  // Estimates have already counted part of the distance since the previous fix.
+  const drivenM = state.car?.isEstimated
+    ? Math.min(car.drivenM, getDistanceM(state.car.position, car.position))
+    : car.drivenM;
+  const update = advanceCar(state, { ...car, drivenM }, roads, context);
+  const measured = { car, roads, section: update.state.section };
+  const view = {
+    ...state.view,
+    position: car.position,
+    courseDeg: car.courseDeg,
+    isEstimated: false,
+  };
+  return { ...update, state: { ...update.state, motion, measured, view } };
+}
+
+function applySignalLoss(state: EngineState, nowMs: number, context: EngineContext): EngineUpdate {
+  const { measured, car } = state;
+  if (!measured || !car || nowMs <= car.timeMs) return { state, effects: [] };
+  const gapMs = nowMs - measured.car.timeMs;
+  if (gapMs < ESTIMATION_DELAY_MS) return { state, effects: [] };
+  if (gapMs > MAX_ESTIMATION_MS) {
+    const alerts = clearAlerts(state.alerts, () => true);
+    return { state: { ...state, alerts, section: null }, effects: [] };
+  }
+
+  const estimate = estimateLocalization(measured, car.timeMs, nowMs);
+  const update = advanceCar(state, estimate.car, estimate.roads, context);
+  if (!estimate.isOnRoad) return update;
+  const { position, courseDeg } = estimate.car;
+  const view = { ...state.view, position, courseDeg, isEstimated: true };
+  return { ...update, state: { ...update.state, view } };
+}
+
+function applyInput(state: EngineState, input: EngineInput, context: EngineContext): EngineUpdate {
+  if (input.type === 'tick') return applySignalLoss(state, input.nowMs, context);
+  const { fix, nowMs } = input;
+  if ((fix.accuracyM ?? 0) <= MAX_POSITION_ACCURACY_M) return applyFix(state, fix, context);
+
+  const update = applySignalLoss(state, nowMs, context);
+  const hasBetterPosition = nowMs - (state.car?.timeMs ?? -Infinity) <= MAX_FIX_AGE_MS;
+  const position = hasBetterPosition ? update.state.view.position : { lat: fix.lat, lon: fix.lon };
+  const motion = state.motion && { ...state.motion, isSpeedKnown: false };
+  return {
+    ...update,
+    state: { ...update.state, motion, view: { ...update.state.view, position } },
+  };
+}
+
+function getSpeedKmh(motion: Motion | null, nowMs: number): number | null {
+  if (!motion?.isSpeedKnown || motion.speedMps === null) return null;
+  const { accuracyM, timestampMs } = motion.fix;
+  if ((accuracyM ?? 0) > MAX_SPEED_ACCURACY_M || nowMs - timestampMs > MAX_FIX_AGE_MS) return null;
+  return Math.round(motion.speedMps * KMH_PER_MPS);
+}
+
+/** The engine's only transition: a fix or a clock tick in, the next state and its effects out. */
+export function updateEngine(
+  previous: EngineState,
+  input: EngineInput,
+  context: EngineContext,
+): EngineUpdate {
+  const { state, effects } = applyInput(previous, input, context);
+  const alerts = clearAlerts(state.alerts, ({ type }) => !context.enabledTypes.includes(type));
+  const section = state.section && state.car && getSectionProgress(state.section, state.car);
+  const nearestLimit = alerts.active.find(({ target }) => target.limitKmh !== null);
+  const limitKmh = section?.limitKmh ?? nearestLimit?.target.limitKmh ?? null;
+  const speedKmh = getSpeedKmh(state.motion, input.nowMs);
+  const isOverspeed =
+    speedKmh !== null && limitKmh !== null && speedKmh > limitKmh + context.toleranceKmh;
+
+  // The absolute value keeps the tone working after the clock is set back.
+  const isToneDue =
+    isOverspeed && Math.abs(input.nowMs - state.lastToneAtMs) >= OVERSPEED_TONE_INTERVAL_MS;
+  if (isToneDue) effects.push({ type: 'overspeed_tone' });
+  const driveAlerts = alerts.active.map(toDriveAlert);
+  return {
+    state: {
+      ...state,
+      alerts,
+      lastToneAtMs: isToneDue ? input.nowMs : state.lastToneAtMs,
+      view: { ...state.view, speedKmh, limitKmh, isOverspeed, alerts: driveAlerts, section },
+    },
+    effects,
+  };
+}

@@ -1,0 +1,123 @@
+import type { TargetSet } from '../alerts/targets';
+import { trackProgress, type PolylinePoint } from '../geometry/polyline';
+import type { CarState } from '../motion';
+import { matchRoads, type RoadMatch } from './mapMatching';
+import { advanceAlongRoad, type RoadPosition } from './road';
+import { createRouteRoads, type AlertRoute, type RouteRoads } from './routeRoads';
+
+const MAX_ROUTE_DISTANCE_M = 35;
+/** A corner or one bad fix matches no road either, so a single miss proves nothing. */
+const MIN_UNMATCHED_FIX_COUNT = 3;
+
+interface NetworkTracking {
+  /** Best first. */
+  matches: readonly RoadMatch[];
+  unmatchedFixCount: number;
+}
+
+interface RouteTracking {
+  roads: RouteRoads;
+  offsetM: number;
+  /** Distance driven since the car was last located on the route; 0 while it is on it. */
+  offRouteDistanceM: number;
+  isOnRoute: boolean;
+}
+
+/** Where the car is on the route, and on the roads of each target set that has some near it. */
+export interface RoadTracking {
+  networks: ReadonlyMap<TargetSet, NetworkTracking>;
+  route: RouteTracking | null;
+}
+
+export const INITIAL_ROAD_TRACKING: RoadTracking = { networks: new Map(), route: null };
+
+function trackNetworks(
+  previous: RoadTracking['networks'],
+  car: CarState,
+  targetSets: readonly TargetSet[],
+): RoadTracking['networks'] {
+  const networks = new Map<TargetSet, NetworkTracking>();
+  for (const set of targetSets) {
+    const roads = set.network?.findRoadsNear(car.position);
+    if (!roads?.length) continue;
+    const tracking = previous.get(set);
+    const matches = matchRoads(tracking?.matches ?? [], roads, car);
+    const earlierCount = tracking?.unmatchedFixCount ?? MIN_UNMATCHED_FIX_COUNT;
+    networks.set(set, { matches, unmatchedFixCount: matches.length > 0 ? 0 : earlierCount + 1 });
+  }
+  return networks;
+}
+
+function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
+function trackRoute(
+  previous: RouteTracking | null,
+  car: CarState,
+  route: AlertRoute,
+  targetSets: readonly TargetSet[],
+): RouteTracking {
+  const current = previous?.roads.route === route ? previous : null;
+  const roads =
+    current && hasSameItems(current.roads.targetSets, targetSets)
+      ? current.roads
+      : createRouteRoads(route, targetSets);
+  const previousOffsetM = current?.offsetM ?? route.startOffsetM;
+  const drivenM = (current?.offRouteDistanceM ?? 0) + car.drivenM;
+  const progress = trackProgress(route.polyline, {
+    position: car.position,
+    courseDeg: car.courseDeg,
+    previousOffsetM,
+    drivenM,
+    maxDistanceM: MAX_ROUTE_DISTANCE_M,
+  });
+  return progress
+    ? { roads, offsetM: progress.offsetM, offRouteDistanceM: 0, isOnRoute: true }
+    : { roads, offsetM: previousOffsetM, offRouteDistanceM: drivenM, isOnRoute: false };
+}
+
+export function updateRoadTracking(
+  tracking: RoadTracking,
+  car: CarState,
+  route: AlertRoute | null,
+  targetSets: readonly TargetSet[],
+): RoadTracking {
+  return {
+    networks: trackNetworks(tracking.networks, car, targetSets),
+    route: route && trackRoute(tracking.route, car, route, targetSets),
+  };
+}
+
+export function getRoutePosition({ route }: RoadTracking): RoadPosition | null {
+  return route?.isOnRoute ? route.roads.getRoadPosition(route.offsetM) : null;
+}
+
+/** Whether the car is on none of the roads of the set's approach map. */
+export function isOffNetwork(tracking: RoadTracking, set: TargetSet): boolean {
+  return (tracking.networks.get(set)?.unmatchedFixCount ?? Infinity) >= MIN_UNMATCHED_FIX_COUNT;
+}
+
+/** Moves the car by `distanceM` along its route, or else along its most likely road. */
+export function extrapolateRoadTracking(
+  tracking: RoadTracking,
+  distanceM: number,
+): { tracking: RoadTracking; point: PolylinePoint | null } {
+  const routePosition = getRoutePosition(tracking);
+  let point = (routePosition && advanceAlongRoad(routePosition, distanceM))?.point ?? null;
+  const route =
+    tracking.route && point
+      ? { ...tracking.route, offsetM: tracking.route.offsetM + distanceM }
+      : null;
+
+  const networks = new Map<TargetSet, NetworkTracking>();
+  for (const [set, { matches }] of tracking.networks) {
+    const [best] = matches;
+    const advanced = best && advanceAlongRoad(best, distanceM);
+    if (!advanced) continue;
+    point ??= advanced.point;
+    const match = { ...best, road: advanced.road, offsetM: advanced.offsetM };
+    networks.set(set, { matches: [match], unmatchedFixCount: 0 });
+  }
+  return { tracking: { networks, route }, point };
+}
