@@ -13,9 +13,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roadcue.cameras.tiles import rebuild_tiles
 from roadcue.clock import get_utc_now
 from roadcue.errors import CommandError
+from roadcue.events.service import rebuild_event_approaches
 from roadcue.maps.graph_builder import build_graph
 from roadcue.maps.graph_storage import upload_graph
 from roadcue.maps.models import ImportedMap
+from roadcue.places.importer import import_places
 from roadcue.roads.importer import import_roads
 
 
@@ -34,11 +36,13 @@ async def import_map(
     with create_build_directory(data_directory) as build_directory:
         archive_path = build_graph(osm_path, build_directory, progress)
         await upload_graph(session, imported_map.id, archive_path)
+        await import_places(session, osm_path, build_directory, progress)
     await import_roads(session, osm_path, progress)
 
     task_id = progress.add_task("Matching cameras and events to roads", total=2)
     await rebuild_tiles(session, is_map_changed=True)
     progress.advance(task_id)
+    await rebuild_event_approaches(session, get_utc_now())
     progress.advance(task_id)
 
 

@@ -23,20 +23,20 @@ class IndexedPlace(Base):
     address: Mapped[str]
     # Each name of the place, as terms separated by spaces.
     aliases: Mapped[list[str]] = mapped_column(ARRAY(Text))
-    # The terms of the aliases, and marked terms of the place's kind and surroundings.
+    # The terms of the aliases, and marked terms of the place's surroundings.
     search_vector: Mapped[str] = mapped_column(TSVECTOR)
 
 
 class House(Base):
     __tablename__ = "houses"
-    __table_args__ = (Index(None, "street_id", "number"),)
 
-    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
-    street_id: Mapped[int] = mapped_column(ForeignKey(IndexedPlace.id))
+    street_id: Mapped[int] = mapped_column(ForeignKey(IndexedPlace.id), primary_key=True)
     # For the label "29 к2", `number` is "29" and `suffix` is "k2".
-    number: Mapped[str]
+    number: Mapped[str] = mapped_column(primary_key=True)
+    house_index: Mapped[int] = mapped_column(primary_key=True)
     suffix: Mapped[str]
     label: Mapped[str]
+    address: Mapped[str]
     lat: Mapped[float]
     lon: Mapped[float]
 

@@ -1,14 +1,37 @@
 """The route planning endpoint."""
 
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing
 
-from roadcue.errors import ApiError, ErrorCode
+from fastapi import APIRouter, FastAPI, Request
+
+from roadcue.dependencies import RequestTime
+from roadcue.routing.graph_runner import GraphRunner
 from roadcue.routing.schemas import RouteList, RouteRequest
+from roadcue.routing.service import plan_routes
 
-router = APIRouter(tags=["routing"])
+
+@asynccontextmanager
+async def manage_graph_runner(app: FastAPI) -> AsyncIterator[None]:
+    cache_directory = app.state.settings.data_directory / "graphs"
+    with closing(GraphRunner(app.state.session_factory, cache_directory)) as runner:
+        app.state.graph_runner = runner
+        yield
+
+
+router = APIRouter(tags=["routing"], lifespan=manage_graph_runner)
 
 
 @router.post("/routes")
-async def create_routes(route_request: RouteRequest) -> RouteList:
-    """Plan up to three routes, the recommended one first."""
-    raise ApiError(503, ErrorCode.NO_MAP, "No map is imported")
+async def create_routes(
+    request: Request, route_request: RouteRequest, now: RequestTime
+) -> RouteList:
+    """Plan up to three routes, the recommended one first.
+
+    Refusals: `no_map` (503), `outside_map` (422), `no_route` (422), and `service_unavailable`
+    (503, with `Retry-After`) when too many routes are being planned.
+    """
+    runner: GraphRunner = request.app.state.graph_runner
+    with runner.admit_request():
+        routes = await plan_routes(request.app.state.session_factory, runner, route_request, now)
+    return RouteList(routes=routes)

@@ -39,13 +39,13 @@ def upgrade() -> None:
     op.create_index(None, "places", ["search_vector"], postgresql_using="gin")
     op.create_table(
         "houses",
-        sa.Column("id", sa.Integer, primary_key=True, autoincrement=False),
-        sa.Column("street_id", sa.Integer, sa.ForeignKey("places.id"), nullable=False),
-        sa.Column("number", sa.Text, nullable=False),
+        sa.Column("street_id", sa.Integer, sa.ForeignKey("places.id"), primary_key=True),
+        sa.Column("number", sa.Text, primary_key=True),
+        sa.Column("house_index", sa.Integer, primary_key=True),
         sa.Column("suffix", sa.Text, nullable=False),
         sa.Column("label", sa.Text, nullable=False),
+        sa.Column("address", sa.Text, nullable=False),
         sa.Column("lat", sa.Double, nullable=False),
         sa.Column("lon", sa.Double, nullable=False),
     )
-    op.create_index(None, "houses", ["street_id", "number"])
     op.create_table("search_terms", sa.Column("term", sa.Text(collation="C"), primary_key=True))

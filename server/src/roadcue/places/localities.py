@@ -1,0 +1,100 @@
+"""Attribution of a position to the settlement and district around it."""
+
+import math
+from collections import defaultdict
+from collections.abc import Sequence
+from functools import cache
+from typing import NamedTuple
+
+import shapely
+
+from roadcue.geo import METERS_PER_DEGREE, get_distance_m
+from roadcue.places.osm_reader import Feature, Settlement
+
+CELL_SIZE_DEG = 0.002
+# A settlement is a candidate up to this many of its radii away, and at least MIN_REACH_M away.
+REACH_RADIUS_COUNT = 4
+MIN_REACH_M = 3_000
+MAX_DISTRICT_RADIUS_COUNT = 2
+MAX_CONTEXT_SETTLEMENT_COUNT = 3
+
+
+class Locality(NamedTuple):
+    city: str | None
+    district: str | None
+    # The names that a query may add to narrow the search, neighboring settlements included.
+    context_names: tuple[str, ...]
+
+
+def estimate_radius_m(settlement: Settlement) -> float:
+    """Return about 250 m for 200 people, 2.6 km for 150,000 and 12 km for 12 million."""
+    return 40 * math.pow(settlement.population, 0.35)
+
+
+def get_reach_m(settlement: Settlement) -> float:
+    return max(MIN_REACH_M, REACH_RADIUS_COUNT * estimate_radius_m(settlement))
+
+
+def get_relative_distance(settlement: Settlement, lat: float, lon: float) -> float:
+    center = settlement.feature
+    return get_distance_m(lat, lon, center.lat, center.lon) / estimate_radius_m(settlement)
+
+
+def remove_duplicate_settlements(settlements: Sequence[Settlement]) -> list[Settlement]:
+    """Keep the first of each settlement: its center node, which precedes its outline in a file."""
+    settlements_by_name: defaultdict[str, list[Settlement]] = defaultdict(list)
+    for settlement in settlements:
+        feature = settlement.feature
+        namesakes = settlements_by_name[feature.names[0]]
+        if all(
+            get_relative_distance(namesake, feature.lat, feature.lon) > REACH_RADIUS_COUNT
+            for namesake in namesakes
+        ):
+            namesakes.append(settlement)
+    return [settlement for group in settlements_by_name.values() for settlement in group]
+
+
+class LocalityIndex:
+    def __init__(self, settlements: Sequence[Settlement]) -> None:
+        self._settlements = settlements
+        self._tree = shapely.STRtree([create_reach_box(item) for item in settlements])
+        self._get_cell_locality = cache(self._find_cell_locality)
+
+    def find_locality(self, feature: Feature) -> Locality:
+        """Return the feature's own city tag if it has one, and otherwise the likeliest city."""
+        locality = self._get_cell_locality(
+            round(feature.lat / CELL_SIZE_DEG), round(feature.lon / CELL_SIZE_DEG)
+        )
+        city = feature.address.city
+        if city is None or city == locality.city:
+            return locality
+        return Locality(city, None, (city, *locality.context_names))
+
+    def _find_cell_locality(self, row: int, column: int) -> Locality:
+        lat, lon = row * CELL_SIZE_DEG, column * CELL_SIZE_DEG
+        candidates = sorted(
+            (self._settlements[index] for index in self._tree.query(shapely.Point(lon, lat))),
+            key=lambda item: get_relative_distance(item, lat, lon),
+        )
+        cities = [item for item in candidates if not item.is_district]
+        districts = [
+            item
+            for item in candidates
+            if item.is_district
+            and get_relative_distance(item, lat, lon) <= MAX_DISTRICT_RADIUS_COUNT
+        ]
+        context = cities[:MAX_CONTEXT_SETTLEMENT_COUNT] + districts[:1]
+        return Locality(
+            city=cities[0].feature.names[0] if cities else None,
+            district=districts[0].feature.names[0] if districts else None,
+            context_names=tuple(name for item in context for name in item.feature.names),
+        )
+
+
+def create_reach_box(settlement: Settlement) -> shapely.Polygon:
+    lat, lon = settlement.feature.lat, settlement.feature.lon
+    lat_reach_deg = get_reach_m(settlement) / METERS_PER_DEGREE
+    lon_reach_deg = lat_reach_deg / math.cos(math.radians(lat))
+    return shapely.box(
+        lon - lon_reach_deg, lat - lat_reach_deg, lon + lon_reach_deg, lat + lat_reach_deg
+    )

@@ -1,0 +1,165 @@
+"""Place search: find candidates, score their names, look up houses, and order by total cost."""
+
+import math
+from collections.abc import Iterable, Sequence
+from typing import NamedTuple
+
+from sqlalchemy import Integer, Text, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roadcue.geo import Position, get_distance_m
+from roadcue.maps.service import require_map_id
+from roadcue.places.candidates import (
+    DISTANCE_UNIT_M,
+    DISTANCE_WEIGHT,
+    create_filter_query,
+    find_candidates,
+    select_required_tokens,
+)
+from roadcue.places.coordinates import format_position, parse_position
+from roadcue.places.models import House
+from roadcue.places.query import Token, TokenKind, parse_query
+from roadcue.places.ranking import Match, QueryMatcher
+from roadcue.places.schemas import Place, PlaceCategory
+from roadcue.places.typos import add_corrections
+
+MAX_RESULT_COUNT = 10
+LONGER_HOUSE_SUFFIX_COST = 0.9
+OTHER_HOUSE_SUFFIX_COST = 1.2
+MISSING_HOUSE_COST = 1.3
+MIN_DISTINCT_PLACE_DISTANCE_M = 200
+
+REQUESTED_HOUSES = (
+    func.unnest(
+        bindparam("street_ids", type_=ARRAY(Integer)), bindparam("numbers", type_=ARRAY(Text))
+    )
+    .table_valued("street_id", "number")
+    .render_derived()
+)
+HOUSES_STATEMENT = select(House.__table__).join(
+    REQUESTED_HOUSES,
+    (House.street_id == REQUESTED_HOUSES.c.street_id) & (House.number == REQUESTED_HOUSES.c.number),
+)
+
+
+class Result(NamedTuple):
+    name: str
+    address: str
+    category: str
+    lat: float
+    lon: float
+    text_cost: float
+    importance: float
+
+
+async def search_places(session: AsyncSession, text: str, position: Position | None) -> list[Place]:
+    if point := parse_position(text):
+        name = format_position(point.lat, point.lon)
+        category = PlaceCategory.COORDINATES
+        return [Place(name=name, address=name, lat=point.lat, lon=point.lon, category=category)]
+
+    # All statements read one map, even if an import commits between them.
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    tokens = parse_query(text)
+    results = await find_results_with_fallbacks(session, tokens, position) if tokens else []
+    if not results:
+        await require_map_id(session)
+    results.sort(key=lambda result: get_total_cost(result, position))
+    return [Place.model_validate(result._asdict()) for result in select_distinct_results(results)]
+
+
+async def find_results_with_fallbacks(
+    session: AsyncSession, tokens: Sequence[Token], position: Position | None
+) -> list[Result]:
+    """Search as typed; failing that, with typos corrected; failing that, without one word."""
+    results = await find_results(session, tokens, position, omitted_word_count=0)
+    if any(result.text_cost < MISSING_HOUSE_COST for result in results):
+        return results
+    tokens = await add_corrections(session, tokens)
+    results += await find_results(session, tokens, position, omitted_word_count=0)
+    # One matching word out of two says too little, unless a house number goes with it.
+    word_count = sum(token.kind is TokenKind.WORD for token in tokens)
+    has_number = any(token.kind is TokenKind.NUMBER for token in tokens)
+    if results or word_count < (2 if has_number else 3):
+        return results
+    return await find_results(session, tokens, position, omitted_word_count=1)
+
+
+async def find_results(
+    session: AsyncSession,
+    tokens: Sequence[Token],
+    position: Position | None,
+    *,
+    omitted_word_count: int,
+) -> list[Result]:
+    required_tokens = select_required_tokens(tokens)
+    filter_query = create_filter_query(required_tokens, len(required_tokens) - omitted_word_count)
+    candidates = await find_candidates(session, tokens, filter_query, position)
+    matcher = QueryMatcher(tokens)
+    matches = [matcher.match_candidate(candidate) for candidate in candidates]
+    return [*await find_house_results(session, matches), *map(create_place_result, matches)]
+
+
+def create_place_result(match: Match) -> Result:
+    place = match.candidate
+    text_cost = match.text_cost + (MISSING_HOUSE_COST if match.house_number else 0)
+    return Result(
+        place.name, place.address, place.category, place.lat, place.lon, text_cost, place.importance
+    )
+
+
+async def find_house_results(session: AsyncSession, matches: Sequence[Match]) -> list[Result]:
+    requests_by_street_id = {
+        match.candidate.id: (match, match.house_number) for match in matches if match.house_number
+    }
+    if not requests_by_street_id:
+        return []
+    numbers = [house_number.number for _, house_number in requests_by_street_id.values()]
+    houses = await session.execute(
+        HOUSES_STATEMENT, {"street_ids": list(requests_by_street_id), "numbers": numbers}
+    )
+    return [
+        Result(
+            f"{match.candidate.name}, {house.label}",
+            house.address,
+            PlaceCategory.ADDRESS,
+            house.lat,
+            house.lon,
+            match.text_cost + get_suffix_cost(house_number.suffix, house.suffix),
+            match.candidate.importance,
+        )
+        for house in houses
+        for match, house_number in [requests_by_street_id[house.street_id]]
+    ]
+
+
+def get_suffix_cost(typed_suffix: str, suffix: str) -> float:
+    if suffix == typed_suffix:
+        return 0
+    return LONGER_HOUSE_SUFFIX_COST if suffix.startswith(typed_suffix) else OTHER_HOUSE_SUFFIX_COST
+
+
+def get_total_cost(result: Result, position: Position | None) -> float:
+    distance_m = (
+        get_distance_m(position.lat, position.lon, result.lat, result.lon) if position else 0
+    )
+    distance_cost = DISTANCE_WEIGHT * math.log1p(distance_m / DISTANCE_UNIT_M)
+    return result.text_cost + distance_cost - result.importance
+
+
+def select_distinct_results(results: Iterable[Result]) -> list[Result]:
+    """Take the first results, skipping repeats such as the bus stops on both sides of a road."""
+    selected: list[Result] = []
+    for result in results:
+        if len(selected) == MAX_RESULT_COUNT:
+            break
+        if not any(is_same_place(result, other) for other in selected):
+            selected.append(result)
+    return selected
+
+
+def is_same_place(result: Result, other: Result) -> bool:
+    return (result.name, result.category) == (other.name, other.category) and (
+        get_distance_m(result.lat, result.lon, other.lat, other.lon) < MIN_DISTINCT_PLACE_DISTANCE_M
+    )

@@ -1,0 +1,69 @@
+"""Correction of one typo a word, against the vocabulary of the map."""
+
+import string
+from collections.abc import Sequence
+from dataclasses import replace
+
+from sqlalchemy import Text, any_, bindparam, exists, func, select, union_all
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roadcue.places.models import SearchTerm
+from roadcue.places.query import Token, TokenKind
+from roadcue.places.terms import fold_text
+
+TYPO_COST = 1.4
+CORRECTED_WORD_LENGTHS = range(4, 31)
+MIN_CORRECTED_PREFIX_LENGTH = 5
+ALPHABETS = (string.ascii_lowercase, "абвгдежзиклмнопрстуфхцчшщъыьэюяіє")
+LAST_CHARACTER = chr(0x10FFFF)
+
+VARIANT = func.unnest(bindparam("prefixes", type_=ARRAY(Text))).column_valued("variant", Text)
+KNOWN_VARIANTS_STATEMENT = union_all(
+    select(SearchTerm.term).where(SearchTerm.term == any_(bindparam("terms", type_=ARRAY(Text)))),
+    select(VARIANT).where(
+        exists().where(SearchTerm.term.between(VARIANT, VARIANT.concat(LAST_CHARACTER)))
+    ),
+)
+
+
+def generate_variants(word: str) -> set[str]:
+    """Return the terms one deletion, swap, replacement or insertion away from `word`."""
+    alphabet = next((letters for letters in ALPHABETS if fold_text(word)[0] in letters), "")
+    edits = []
+    for index in range(len(word) + 1):
+        head, tail = word[:index], word[index:]
+        edits += [head + tail[1:], head + tail[1:2] + tail[:1] + tail[2:]]
+        edits += [head + letter + rest for letter in alphabet for rest in (tail, tail[1:])]
+    # Editing precedes folding, because a swap of "ß" with its neighbor moves two folded letters.
+    return set(fold_text(" ".join(edits)).split())
+
+
+async def add_corrections(session: AsyncSession, tokens: Sequence[Token]) -> list[Token]:
+    """Return the tokens, each word also matching the known terms that are one typo away."""
+    variants_by_token = {
+        token: generate_variants(token.word) - {token.term}
+        for token in tokens
+        if token.kind is TokenKind.WORD and len(token.word) in CORRECTED_WORD_LENGTHS
+    }
+    parameters: dict[str, list[str]] = {"terms": [], "prefixes": []}
+    for token, variants in variants_by_token.items():
+        parameters["prefixes" if is_corrected_as_prefix(token) else "terms"] += variants
+    known_variants = set(await session.scalars(KNOWN_VARIANTS_STATEMENT, parameters))
+    return [
+        correct_token(token, variants_by_token.get(token, set()) & known_variants)
+        for token in tokens
+    ]
+
+
+def is_corrected_as_prefix(token: Token) -> bool:
+    return bool(token.costs_by_prefix) and len(token.word) >= MIN_CORRECTED_PREFIX_LENGTH
+
+
+def correct_token(token: Token, corrections: set[str]) -> Token:
+    costs_by_prefix = token.costs_by_prefix
+    if is_corrected_as_prefix(token):
+        prefix_cost = TYPO_COST + costs_by_prefix[token.term]
+        costs_by_prefix = dict.fromkeys(corrections, prefix_cost) | costs_by_prefix
+    costs_by_term = dict.fromkeys(corrections, TYPO_COST) | token.costs_by_term
+    return replace(token, costs_by_term=costs_by_term, costs_by_prefix=costs_by_prefix)
