@@ -57,7 +57,7 @@ async def recount_reactions(session: AsyncSession, event: Event) -> None:
     rows = await session.execute(
         select(Reaction.emoji, func.count()).filter_by(event_id=event.id).group_by(Reaction.emoji)
     )
-    count_by_emoji = {emoji: count for emoji, count in rows}
+    count_by_emoji = dict(rows.all())
     event.reactions = [
         {"emoji": emoji, "count": count_by_emoji[emoji]}
         for emoji in Emoji

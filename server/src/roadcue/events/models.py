@@ -47,7 +47,7 @@ class Event(Base):
     lon: Mapped[float]
     location: Mapped[WKBElement] = mapped_column(
         Geography("POINT", spatial_index=False),
-        Computed("ST_Point(lon, lat, 4326)::geography"),
+        Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
         deferred=True,
     )
     direction: Mapped[EventDirection] = mapped_column(create_enum_type(EventDirection))

@@ -42,7 +42,7 @@ def upgrade() -> None:
         sa.Column(
             "location",
             Geography("POINT", spatial_index=False),
-            sa.Computed("ST_Point(lon, lat, 4326)::geography"),
+            sa.Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
             nullable=False,
         ),
         sa.Column("direction", ENUM_TEXT, nullable=False),

@@ -1,0 +1,85 @@
+"""One worker's WebSocket connections, indexed by the areas that they subscribe to."""
+
+import asyncio
+import math
+from collections import defaultdict
+from contextlib import suppress
+
+from fastapi import WebSocket, WebSocketDisconnect
+
+from roadcue.events.rules import MAX_RADIUS_M
+from roadcue.events.schemas import Area
+from roadcue.geo import METERS_PER_DEGREE, get_distance_m
+from roadcue.realtime.limits import MAX_PENDING_PUSH_COUNT
+
+CELL_SIZE_DEG = 0.5
+COLUMN_COUNT = round(360 / CELL_SIZE_DEG)
+
+type Cell = tuple[int, int]
+
+
+class Subscriber:
+    """The sending side of a connection. `sender` is cancelled when the client reads too slowly."""
+
+    def __init__(self, websocket: WebSocket) -> None:
+        self._pending_messages = asyncio.Queue[str](MAX_PENDING_PUSH_COUNT)
+        self.sender = asyncio.create_task(self._send_pending_messages(websocket))
+
+    def push_message(self, message: str) -> None:
+        try:
+            self._pending_messages.put_nowait(message)
+        except asyncio.QueueFull:
+            self.sender.cancel()
+
+    async def _send_pending_messages(self, websocket: WebSocket) -> None:
+        with suppress(WebSocketDisconnect):
+            while True:
+                await websocket.send_text(await self._pending_messages.get())
+
+
+class SubscriberIndex:
+    def __init__(self) -> None:
+        self._cell_by_subscriber: dict[Subscriber, Cell] = {}
+        self._areas_by_cell = defaultdict[Cell, dict[Subscriber, tuple[float, float, float]]](dict)
+
+    def set_area(self, subscriber: Subscriber, area: Area) -> None:
+        self.remove_subscriber(subscriber)
+        cell = get_cell(area.lat, area.lon)
+        self._cell_by_subscriber[subscriber] = cell
+        self._areas_by_cell[cell][subscriber] = (area.lat, area.lon, area.r)
+
+    def remove_subscriber(self, subscriber: Subscriber) -> None:
+        if cell := self._cell_by_subscriber.pop(subscriber, None):
+            del self._areas_by_cell[cell][subscriber]
+            if not self._areas_by_cell[cell]:
+                del self._areas_by_cell[cell]
+
+    def list_subscribers(self) -> list[Subscriber]:
+        return list(self._cell_by_subscriber)
+
+    def find_subscribers(self, lat: float, lon: float) -> list[Subscriber]:
+        """Return the subscribers whose area contains the point."""
+        return [
+            subscriber
+            for cell in get_nearby_cells(lat, lon) & self._areas_by_cell.keys()
+            for subscriber, (area_lat, area_lon, radius_m) in self._areas_by_cell[cell].items()
+            if get_distance_m(area_lat, area_lon, lat, lon) <= radius_m
+        ]
+
+
+def get_cell(lat: float, lon: float) -> Cell:
+    return math.floor(lat / CELL_SIZE_DEG), math.floor(lon / CELL_SIZE_DEG) % COLUMN_COUNT
+
+
+def get_nearby_cells(lat: float, lon: float) -> set[Cell]:
+    """Return every cell that can hold the center of an area that contains the point."""
+    row, column = get_cell(lat, lon)
+    cell_height_m = CELL_SIZE_DEG * METERS_PER_DEGREE
+    min_cell_width_m = cell_height_m * math.cos(math.radians(min(abs(lat) + CELL_SIZE_DEG, 90)))
+    row_span = math.ceil(MAX_RADIUS_M / cell_height_m)
+    column_span = min(math.ceil(MAX_RADIUS_M / min_cell_width_m), COLUMN_COUNT // 2)
+    return {
+        (row + row_offset, (column + column_offset) % COLUMN_COUNT)
+        for row_offset in range(-row_span, row_span + 1)
+        for column_offset in range(-column_span, column_span + 1)
+    }
