@@ -1,3 +1,36 @@
+"""Moderation commands for accounts."""
+
+from uuid import UUID
+
 import typer
 
+from roadcue.users import suspension
+from roadcue.users.command_transaction import run_in_transaction
+
 commands = typer.Typer()
+
+
+@commands.command("list-suspended-users")
+def list_suspended_users() -> None:
+    """List the suspended accounts, oldest suspension first."""
+    accounts = run_in_transaction(lambda session, _now: suspension.find_suspended_accounts(session))
+    # `repr` escapes control characters, so a nickname cannot drive the terminal.
+    lines = [
+        f"{account.id}  {account.suspended_at:%Y-%m-%d %H:%M} UTC  {account.nickname!r}"
+        for account in accounts
+    ]
+    typer.echo("\n".join(lines) or "No user is suspended.")
+
+
+@commands.command("suspend-user")
+def suspend_user(user_id: UUID) -> None:
+    """Stop an account from reporting, voting, reacting and flagging."""
+    run_in_transaction(lambda session, now: suspension.suspend_user(session, user_id, now))
+    typer.echo(f"User {user_id} is suspended.")
+
+
+@commands.command("reinstate-user")
+def reinstate_user(user_id: UUID) -> None:
+    """End an account's suspension."""
+    run_in_transaction(lambda session, now: suspension.reinstate_user(session, user_id, now))
+    typer.echo(f"User {user_id} is reinstated.")
