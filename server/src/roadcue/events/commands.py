@@ -4,10 +4,11 @@ from uuid import UUID
 
 import typer
 
+from roadcue.clock import get_utc_now
+from roadcue.command_runner import run_in_transaction
 from roadcue.events import moderation
 from roadcue.events.camera_approval import approve_camera
 from roadcue.events.models import Event
-from roadcue.users.command_transaction import run_in_transaction
 
 commands = typer.Typer()
 
@@ -29,9 +30,11 @@ def format_event(event: Event) -> str:
 @commands.command("list-flagged-events")
 def list_flagged_events() -> None:
     """List the events that drivers reported as abusive, most flagged first."""
+    flagged_events = run_in_transaction(
+        lambda session: moderation.find_flagged_events(session, get_utc_now())
+    )
     entries = [
-        f"{format_event(event)}\n  flags:    {flag_count}"
-        for event, flag_count in run_in_transaction(moderation.find_flagged_events)
+        f"{format_event(event)}\n  flags:    {flag_count}" for event, flag_count in flagged_events
     ]
     typer.echo("\n\n".join(entries) or "No event is flagged.")
 
@@ -39,26 +42,28 @@ def list_flagged_events() -> None:
 @commands.command("list-reported-cameras")
 def list_reported_cameras() -> None:
     """List the fixed cameras that drivers reported, best confirmed first."""
-    entries = map(format_event, run_in_transaction(moderation.find_reported_cameras))
-    typer.echo("\n\n".join(entries) or "No reported camera awaits review.")
+    events = run_in_transaction(
+        lambda session: moderation.find_reported_cameras(session, get_utc_now())
+    )
+    typer.echo("\n\n".join(map(format_event, events)) or "No reported camera awaits review.")
 
 
 @commands.command("remove-event")
 def remove_event(event_id: UUID) -> None:
     """Hide an event from every driver."""
-    run_in_transaction(lambda session, now: moderation.remove_event(session, event_id, now))
+    run_in_transaction(lambda session: moderation.remove_event(session, event_id, get_utc_now()))
     typer.echo(f"Event {event_id} is hidden.")
 
 
 @commands.command("restore-event")
 def restore_event(event_id: UUID) -> None:
     """Dismiss an event's flags, and show it again if it is hidden."""
-    run_in_transaction(lambda session, now: moderation.restore_event(session, event_id, now))
+    run_in_transaction(lambda session: moderation.restore_event(session, event_id, get_utc_now()))
     typer.echo(f"Event {event_id} is active, and its flags are dismissed.")
 
 
 @commands.command("approve-camera")
 def approve_reported_camera(event_id: UUID) -> None:
     """Move a reported fixed camera into the camera database."""
-    camera_id = run_in_transaction(lambda session, now: approve_camera(session, event_id, now))
+    camera_id = run_in_transaction(lambda session: approve_camera(session, event_id, get_utc_now()))
     typer.echo(f"Event {event_id} is now camera {camera_id}.")

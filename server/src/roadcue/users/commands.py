@@ -4,8 +4,9 @@ from uuid import UUID
 
 import typer
 
+from roadcue.clock import get_utc_now
+from roadcue.command_runner import run_in_transaction
 from roadcue.users import suspension
-from roadcue.users.command_transaction import run_in_transaction
 
 commands = typer.Typer()
 
@@ -13,7 +14,7 @@ commands = typer.Typer()
 @commands.command("list-suspended-users")
 def list_suspended_users() -> None:
     """List the suspended accounts, oldest suspension first."""
-    accounts = run_in_transaction(lambda session, _now: suspension.find_suspended_accounts(session))
+    accounts = run_in_transaction(suspension.find_suspended_accounts)
     # `repr` escapes control characters, so a nickname cannot drive the terminal.
     lines = [
         f"{account.id}  {account.suspended_at:%Y-%m-%d %H:%M} UTC  {account.nickname!r}"
@@ -25,12 +26,12 @@ def list_suspended_users() -> None:
 @commands.command("suspend-user")
 def suspend_user(user_id: UUID) -> None:
     """Stop an account from reporting, voting, reacting and flagging."""
-    run_in_transaction(lambda session, now: suspension.suspend_user(session, user_id, now))
+    run_in_transaction(lambda session: suspension.suspend_user(session, user_id, get_utc_now()))
     typer.echo(f"User {user_id} is suspended.")
 
 
 @commands.command("reinstate-user")
 def reinstate_user(user_id: UUID) -> None:
     """End an account's suspension."""
-    run_in_transaction(lambda session, now: suspension.reinstate_user(session, user_id, now))
+    run_in_transaction(lambda session: suspension.reinstate_user(session, user_id, get_utc_now()))
     typer.echo(f"User {user_id} is reinstated.")
