@@ -1,0 +1,25 @@
+import { readResponse } from '../api/apiClient';
+import type { ServiceContext } from '../serviceContext';
+import { cameraTileSchema } from './tileSchema';
+import type { CachedTile } from './tileStorage';
+
+const HTTP_NOT_MODIFIED = 304;
+
+/** Downloads a tile. When `cached` is still current, the result holds the same `tile` object. */
+export async function downloadTile(
+  { api, platform }: ServiceContext,
+  tileKey: string,
+  cached: CachedTile | null,
+): Promise<CachedTile> {
+  const call = api.GET('/cameras', {
+    params: { query: { tile: tileKey } },
+    headers: { 'If-None-Match': cached?.etag },
+  });
+  const response = (await call.catch(() => null))?.response;
+  const checkedAtMs = platform.device.getTimeMs();
+  if (cached && response?.status === HTTP_NOT_MODIFIED) {
+    return { ...cached, checkedAtMs };
+  }
+  const tile = cameraTileSchema.parse(await readResponse(call));
+  return { tile, etag: response?.headers.get('ETag') ?? null, checkedAtMs };
+}

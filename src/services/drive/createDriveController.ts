@@ -1,0 +1,127 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import {
+  createEngineState,
+  engineMemorySchema,
+  updateEngine,
+  type AlertRoute,
+  type EngineEffect,
+  type EngineInput,
+} from '../../engine';
+import type { DriveAlert } from '../../types/alerts';
+import type { LocationFix } from '../../types/geo';
+import type { CameraCache } from '../cameras/createCameraCache';
+import type { ServiceContext } from '../serviceContext';
+import { createStoredValue } from '../storage/storedValue';
+import type { AlertAnnouncer } from './createAlertAnnouncer';
+import { createFixClock } from './fixClock';
+import { createTargetSetSelector } from './targetSets';
+
+/** Feeds fixes and time to the engine, and applies its results to the store and the announcer. */
+export interface DriveController {
+  /** Restores which targets had alerted before the process ended. */
+  loadMemory: () => Promise<void>;
+  /** Resolves when alerts are recorded and notified. Calls must not overlap. */
+  processFixes: (fixes: LocationFix[]) => Promise<void>;
+  processTick: () => Promise<void>;
+}
+
+interface Dependencies {
+  announcer: AlertAnnouncer;
+  cameraCache: CameraCache;
+  getRoute: () => AlertRoute | null;
+  onAlert?: (alert: DriveAlert) => void;
+}
+
+export function createDriveController(
+  { platform, stores }: ServiceContext,
+  { announcer, cameraCache, getRoute, onAlert }: Dependencies,
+): DriveController {
+  const storedMemory = createStoredValue(platform.storage, 'alert-memory:v1', engineMemorySchema);
+  const selectTargetSets = createTargetSetSelector();
+  const fixClock = createFixClock(() => platform.device.getTimeMs());
+  let engineState = createEngineState();
+
+  function runEngine(input: EngineInput): readonly EngineEffect[] {
+    const { toleranceKmh, enabledTypes } = stores.settings.getState();
+    const { state, effects } = updateEngine(engineState, input, {
+      targetSets: selectTargetSets(
+        cameraCache.getTiles(),
+        stores.events.getState(),
+        platform.device.getTimeMs(),
+      ),
+      route: getRoute(),
+      toleranceKmh,
+      enabledTypes,
+    });
+    engineState = state;
+    return effects;
+  }
+
+  function publishView(): void {
+    const { position, courseDeg, speedKmh, limitKmh, isOverspeed, alerts, section } =
+      engineState.view;
+    const current = stores.drive.getState();
+    const next = {
+      ...current,
+      position,
+      courseDeg,
+      speedKmh,
+      limitKmh,
+      isOverspeed,
+      // Subscribers compare by reference, and the engine builds a new array for each input.
+      alerts: shallow(alerts, current.alerts) ? current.alerts : alerts,
+      section,
+    };
+    if (!shallow(next, current)) {
+      stores.drive.setState(next);
+    }
+  }
+
+  async function applyEffect(effect: EngineEffect): Promise<void> {
+    switch (effect.type) {
+      case 'alert':
+        onAlert?.(effect.alert);
+        return effect.isAnnounced ? announcer.announceAlert(effect.alert.targetId) : undefined;
+      case 'overspeed_tone':
+        return announcer.announceOverspeed();
+      case 'pass':
+        if (stores.events.getState().events.some(({ id }) => id === effect.targetId)) {
+          const passedAtMs = platform.device.getTimeMs();
+          stores.drive.setState({ passedEvent: { eventId: effect.targetId, passedAtMs } });
+        }
+        return;
+      case 'save_memory':
+        // Without it a restart repeats an alert, which is no reason to withhold this one.
+        return storedMemory.writeValue(effect.memory).catch(() => undefined);
+    }
+  }
+
+  /** Only the final state is published, so a late batch announces only what is still ahead. */
+  async function applyResults(effects: readonly EngineEffect[]): Promise<void> {
+    publishView();
+    announcer.dismissEndedAlerts();
+    await Promise.all(effects.map(applyEffect));
+  }
+
+  return {
+    async loadMemory() {
+      engineState = createEngineState(await storedMemory.readValue().catch(() => null));
+    },
+    async processFixes(fixes) {
+      fixClock.recordDelivery(Math.max(...fixes.map((fix) => fix.timestampMs)));
+      const receivedAtMs = fixClock.getTimeMs();
+      const effects: EngineEffect[] = [];
+      for (const fix of [...fixes].sort((a, b) => a.timestampMs - b.timestampMs)) {
+        if (!engineState.view.position) {
+          await cameraCache.loadTilesAround(fix);
+        }
+        effects.push(...runEngine({ type: 'fix', fix, nowMs: receivedAtMs }));
+        // The accepted position, unlike the fix, does not jump to another region by mistake.
+        await cameraCache.loadTilesAround(engineState.view.position ?? fix);
+      }
+      await applyResults(effects);
+    },
+    processTick: () => applyResults(runEngine({ type: 'tick', nowMs: fixClock.getTimeMs() })),
+  };
+}
