@@ -15,6 +15,8 @@ from roadcue.database import create_engine, create_session_factory
 from roadcue.error_handlers import register_error_handlers
 from roadcue.errors import ErrorResponse
 from roadcue.events.router import router as events_router
+from roadcue.health import router as health_router
+from roadcue.middleware import BodyLimitMiddleware, RequestMiddleware
 from roadcue.places.router import router as places_router
 from roadcue.realtime.openapi import add_message_schemas
 from roadcue.realtime.router import router as realtime_router
@@ -29,6 +31,7 @@ ROUTERS = (
     auth_router,
     users_router,
     realtime_router,
+    health_router,
 )
 
 
@@ -43,6 +46,8 @@ def create_base_app() -> FastAPI:
         docs=None,
     )
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     add_message_schemas(app)

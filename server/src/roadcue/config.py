@@ -1,7 +1,7 @@
 """Settings, read from environment variables and from a `.env` file in the working directory."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -13,10 +13,12 @@ MIN_JWT_SECRET_DISTINCT_CHARACTERS = 10
 class StorageSettings(BaseSettings):
     """Settings that every command needs."""
 
-    model_config = SettingsConfigDict(env_file=".env", extra="ignore")
+    model_config = SettingsConfigDict(env_file=".env", extra="ignore", env_ignore_empty=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://")
     data_directory: Path = Path("data")
+    camera_sources_file: Path = Path("camera-sources.toml")
+    log_level: Literal["debug", "info", "warning", "error"] = "info"
 
 
 class ServerSettings(StorageSettings):
@@ -26,6 +28,7 @@ class ServerSettings(StorageSettings):
     smtp_url: SecretStr | None = None
     mail_from: str = "Roadcue <roadcue@localhost>"
     google_client_ids: Annotated[list[str], NoDecode] = []
+    trusted_proxies: str = "127.0.0.1,::1"
 
     @field_validator("jwt_secret")
     @classmethod

@@ -7,7 +7,11 @@ from starlette.exceptions import HTTPException
 
 from roadcue.errors import ApiError, ErrorCode, ErrorResponse
 
-ERROR_CODE_BY_STATUS = {404: ErrorCode.NOT_FOUND, 405: ErrorCode.METHOD_NOT_ALLOWED}
+ERROR_CODE_BY_STATUS = {
+    404: ErrorCode.NOT_FOUND,
+    405: ErrorCode.METHOD_NOT_ALLOWED,
+    413: ErrorCode.BODY_TOO_LARGE,
+}
 
 
 def create_error_response(error: ApiError) -> JSONResponse:

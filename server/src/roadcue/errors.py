@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from enum import StrEnum
 
-from pydantic import BaseModel
+from pydantic import BaseModel, ValidationError
 
 
 class ErrorCode(StrEnum):
@@ -61,3 +61,10 @@ class ApiError(Exception):
 
 class CommandError(Exception):
     """A failure that a command or job reports as one line, without a traceback."""
+
+
+def describe_validation_error(error: ValidationError) -> str:
+    """Describe the first problem in one line, without the input value, which can be a secret."""
+    problem = error.errors()[0]
+    path = ".".join(map(str, problem["loc"]))
+    return f"{path}: {problem['msg']}" if path else problem["msg"]

@@ -17,7 +17,7 @@ class CameraSource(Base):
     name: Mapped[str] = mapped_column(primary_key=True)
     imported_at: Mapped[datetime]
     # The HTTP validators apply only while the source's configuration has this digest.
-    config_digest: Mapped[str | None]
+    config_digest: Mapped[str]
     etag: Mapped[str | None]
     last_modified: Mapped[str | None]
 
@@ -50,6 +50,7 @@ class SourceSection(Base):
     source: Mapped[str] = mapped_column(index=True)
     speed_limit_kmh: Mapped[int | None]
     polyline: Mapped[list[list[float]]] = mapped_column(JSONB)
+    updated_at: Mapped[datetime]
 
 
 class ServedCamera(CameraColumns, Base):
@@ -61,7 +62,7 @@ class ServedCamera(CameraColumns, Base):
     tile: Mapped[str] = mapped_column(index=True)
     location: Mapped[WKBElement] = mapped_column(
         Geography("POINT", spatial_index=False),
-        Computed("ST_Point(lon, lat, 4326)::geography"),
+        Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
         deferred=True,
     )
 

@@ -5,6 +5,8 @@ from enum import StrEnum
 
 from pydantic import BaseModel, ConfigDict, Field
 
+from roadcue.roads.schemas import ApproachMap
+
 
 class CameraKind(StrEnum):
     FIXED = "fixed"
@@ -41,4 +43,4 @@ class CameraTile(BaseModel):
     version: str = Field(description="Changes only with the content. The ETag holds it too.")
     cameras: list[Camera]
     sections: list[Section]
-    approaches: None = Field(description="Null where the server has no map.")
+    approaches: ApproachMap | None = Field(description="Null where the server has no map.")

@@ -11,12 +11,13 @@ from roadcue.cameras.models import ServedCamera, SourceCamera, SourceSection, St
 from roadcue.cameras.schemas import Camera, CameraTile, Section
 from roadcue.cameras.tile_encoding import create_empty_tile, encode_tile, get_content_digest
 from roadcue.cameras.tile_grid import get_tile_name
+from roadcue.database import acquire_transaction_lock
 from roadcue.roads.approaches import ApproachTarget, build_approach_map
 
 
 async def lock_camera_tables(session: AsyncSession) -> None:
     """Serialize the writers of the camera tables until the transaction ends. Reads continue."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("roadcue.cameras"))))
+    await acquire_transaction_lock(session, "cameras")
 
 
 async def rebuild_tiles(session: AsyncSession, *, is_map_changed: bool) -> int:

@@ -29,7 +29,7 @@ def upgrade() -> None:
         "camera_sources",
         sa.Column("name", sa.Text, primary_key=True),
         sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("config_digest", sa.Text),
+        sa.Column("config_digest", sa.Text, nullable=False),
         sa.Column("etag", sa.Text),
         sa.Column("last_modified", sa.Text),
     )
@@ -40,6 +40,7 @@ def upgrade() -> None:
         sa.Column("source", sa.Text, nullable=False, index=True),
         sa.Column("speed_limit_kmh", sa.Integer),
         sa.Column("polyline", JSONB, nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_table(
         "served_cameras",
@@ -48,7 +49,7 @@ def upgrade() -> None:
         sa.Column(
             "location",
             Geography("POINT", spatial_index=False),
-            sa.Computed("ST_Point(lon, lat, 4326)::geography"),
+            sa.Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
             nullable=False,
         ),
         sa.Index("ix_served_cameras_location", "location", postgresql_using="gist"),
