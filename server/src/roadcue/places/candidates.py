@@ -5,7 +5,7 @@ from collections.abc import Iterable, Sequence
 from itertools import combinations
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, case, cast, func, select
+from sqlalchemy import ColumnElement, Double, case, cast, func, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -40,9 +40,8 @@ class Candidate(NamedTuple):
 async def find_candidates(
     session: AsyncSession, tokens: Sequence[Token], filter_query: str, position: Position | None
 ) -> list[Candidate]:
-    cost: ColumnElement[float] = (
-        IndexedPlace.name_term_count * NAME_TERM_COST - IndexedPlace.importance
-    )
+    cost: ColumnElement[float] = -IndexedPlace.importance
+    cost += cast(IndexedPlace.name_term_count, Double) * NAME_TERM_COST
     if position is not None:
         cost += create_distance_cost(position)
     for token in tokens:
@@ -80,7 +79,7 @@ def select_required_tokens(tokens: Sequence[Token]) -> list[Token]:
     for kinds in (
         {TokenKind.WORD},
         {TokenKind.ORDINAL, TokenKind.STREET_TYPE},
-        {TokenKind.FILLER, TokenKind.NUMBER, TokenKind.POSTCODE},
+        {TokenKind.INITIAL, TokenKind.FILLER, TokenKind.NUMBER, TokenKind.POSTCODE},
     ):
         if required_tokens := [token for token in tokens if token.kind in kinds]:
             return required_tokens

@@ -12,12 +12,14 @@ MAX_LETTER_COUNT = 2
 MAX_RANGE_SPAN = 20
 RANGE_PATTERN = re.compile(r"(\d{1,5})\s*[-–]\s*(\d{1,5})")
 LIST_SEPARATOR_PATTERN = re.compile(r";|,(?=\s*\d)")
+LOT_NUMBER_PATTERN = re.compile(r"\bвл(?:ад|адение)?\.?\s*(\d+)", re.IGNORECASE)
 
 # Any prefix of these words stands for the word, as in "корп" and "стр".
 CODE_BY_SUFFIX_WORD = {
     "корпус": "k",
     "строение": "c",
     "сооружение": "coop",
+    "владение": "vl",
     "литера": "",
     "bis": "bis",
     "ter": "ter",
@@ -29,6 +31,11 @@ LATIN_BY_CYRILLIC_LETTER = str.maketrans("абвгдекмнорстх", "abvgde
 class HouseNumber(NamedTuple):
     number: str
     suffix: str
+
+
+def move_lot_marker(text: str) -> str:
+    """Turn the lot "вл5" into "5 вл", so that its marker is a suffix like the others."""
+    return LOT_NUMBER_PATTERN.sub(r"\1 вл ", text)
 
 
 def is_postcode(term: str) -> bool:
@@ -60,7 +67,7 @@ def create_house_number(terms: Sequence[str]) -> HouseNumber:
 def parse_house_numbers(label: str) -> set[HouseNumber]:
     """Return every number under which a mapped house is found: 12-16 is also 12, 14 and 16."""
     house_numbers = set()
-    for item in LIST_SEPARATOR_PATTERN.split(label):
+    for item in LIST_SEPARATOR_PATTERN.split(move_lot_marker(label)):
         terms = extract_terms(item)
         start_index = next((index for index, term in enumerate(terms) if term.isdecimal()), None)
         if start_index is not None:

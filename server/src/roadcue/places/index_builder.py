@@ -53,12 +53,17 @@ def create_entries(features: MapFeatures) -> Iterator[PlaceEntry]:
 def create_settlement_entry(settlement: Settlement, localities: LocalityIndex) -> PlaceEntry:
     feature = settlement.feature
     locality = localities.find_locality(feature)
-    importance = 0 if settlement.is_district else 0.45 * (math.log10(settlement.population) - 2.5)
+    importance, parent_name = 0.0, locality.city
+    if not settlement.is_district:
+        # About 0.7 for 10,000 people and 2 for 10 million.
+        importance = 0.45 * (math.log10(settlement.population) - 2.5)
+        parent = localities.find_larger_city(feature.lat, feature.lon, settlement.population)
+        parent_name = parent.feature.names[0] if parent else None
     return PlaceEntry(
         feature,
         PlaceCategory.SETTLEMENT,
         max(importance, MIN_SETTLEMENT_IMPORTANCE),
-        format_address(feature, locality.city if settlement.is_district else None),
+        format_address(feature, parent_name),
         feature.names,
         locality.context_names,
     )

@@ -20,7 +20,7 @@ STREET_TYPE_GROUPS = """
 """
 NAME_WORD_GROUPS = """
     большая большой большое бол б, малая малый малое мал м, академика акад ак, генерала ген,
-    маршала марш, имени им, верхняя верхний верх, нижняя нижний ниж,
+    маршала марш, имени им, верхняя верхний верх, нижняя нижний ниж, километр км,
     north n, south s, east e, west w, northeast ne, northwest nw, southeast se, southwest sw,
     saint sankt st, sainte ste, san sant são s, santa sta, santo sto, mount mt, fort ft,
     doctor doktor docteur doutor dr, professor profesor prof, general gen gal gral,
@@ -36,7 +36,8 @@ ORDINAL_WORD_GROUPS = """
 FILLER_WORDS = """
     the of and at in near, der die das den dem am an im zum zur und,
     de del dels des du da do dos di della delle dei degli la le les el els los las il et y,
-    на в у и, дом д владение вл город гор г посёлок пос село деревня дер no nº nr num número
+    на в у и, дом д корпус корп город гор г посёлок пос село деревня дер район область обл край,
+    no nº nr num número, россия рф russia deutschland germany france españa spain italia brasil usa
 """
 # Words that German and its neighbors write both joined to a name and apart from it.
 COMPOUND_SUFFIXES = tuple(fold_text("straße platz weg gasse allee ring damm ufer").split())
@@ -71,6 +72,7 @@ CONTRACTED_WORDS = {
     "б-р": "бульвар",
     "пр-к": "переулок",
     "м-н": "микрорайон",
+    "р-н": "район",
     "p.za": "piazza",
     "p.zza": "piazza",
     "p.le": "piazzale",

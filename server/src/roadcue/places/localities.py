@@ -4,6 +4,7 @@ import math
 from collections import defaultdict
 from collections.abc import Sequence
 from functools import cache
+from heapq import nlargest
 from typing import NamedTuple
 
 import shapely
@@ -17,6 +18,7 @@ REACH_RADIUS_COUNT = 4
 MIN_REACH_M = 3_000
 MAX_DISTRICT_RADIUS_COUNT = 2
 MAX_CONTEXT_SETTLEMENT_COUNT = 3
+MAJOR_CITY_COUNT = 100
 
 
 class Locality(NamedTuple):
@@ -59,6 +61,9 @@ class LocalityIndex:
         self._settlements = settlements
         self._tree = shapely.STRtree([create_reach_box(item) for item in settlements])
         self._get_cell_locality = cache(self._find_cell_locality)
+        self._get_parent_city = cache(self._find_parent_city)
+        cities = (item for item in settlements if not item.is_district)
+        self._major_cities = nlargest(MAJOR_CITY_COUNT, cities, key=lambda city: city.population)
 
     def find_locality(self, feature: Feature) -> Locality:
         """Return the feature's own city tag if it has one, and otherwise the likeliest city."""
@@ -70,24 +75,39 @@ class LocalityIndex:
             return locality
         return Locality(city, None, (city, *locality.context_names))
 
+    def find_larger_city(self, lat: float, lon: float, population: int) -> Settlement | None:
+        """Return the major city that best tells where a remote or small place is."""
+        cities = (city for city in self._major_cities if city.population > population)
+        return min(cities, key=lambda city: get_relative_distance(city, lat, lon), default=None)
+
     def _find_cell_locality(self, row: int, column: int) -> Locality:
         lat, lon = row * CELL_SIZE_DEG, column * CELL_SIZE_DEG
-        candidates = sorted(
-            (self._settlements[index] for index in self._tree.query(shapely.Point(lon, lat))),
-            key=lambda item: get_relative_distance(item, lat, lon),
-        )
-        cities = [item for item in candidates if not item.is_district]
-        districts = [
+        nearby_settlements = self._list_nearby_settlements(lat, lon)
+        cities = [item for item in nearby_settlements if not item.is_district]
+        city = cities[0] if cities else self.find_larger_city(lat, lon, population=0)
+        districts = (
             item
-            for item in candidates
+            for item in nearby_settlements
             if item.is_district
             and get_relative_distance(item, lat, lon) <= MAX_DISTRICT_RADIUS_COUNT
-        ]
-        context = cities[:MAX_CONTEXT_SETTLEMENT_COUNT] + districts[:1]
+            and self._get_parent_city(item) in (city, None)
+        )
+        district = next(districts, None)
+        context = filter(None, (city, district, *cities[:MAX_CONTEXT_SETTLEMENT_COUNT]))
         return Locality(
-            city=cities[0].feature.names[0] if cities else None,
-            district=districts[0].feature.names[0] if districts else None,
+            city=city.feature.names[0] if city else None,
+            district=district.feature.names[0] if district else None,
             context_names=tuple(name for item in context for name in item.feature.names),
+        )
+
+    def _find_parent_city(self, district: Settlement) -> Settlement | None:
+        settlements = self._list_nearby_settlements(district.feature.lat, district.feature.lon)
+        return next((item for item in settlements if not item.is_district), None)
+
+    def _list_nearby_settlements(self, lat: float, lon: float) -> list[Settlement]:
+        return sorted(
+            (self._settlements[index] for index in self._tree.query(shapely.Point(lon, lat))),
+            key=lambda item: get_relative_distance(item, lat, lon),
         )
 
 

@@ -24,7 +24,10 @@ DEFAULT_POPULATION_BY_PLACE_TYPE = {
     "quarter": 2_000,
 }
 DISTRICT_PLACE_TYPES = {"suburb", "quarter"}
-NON_STREET_HIGHWAY_TYPES = {"bus_stop", "platform", "proposed", "services", "rest_area", "steps"}
+NON_STREET_HIGHWAY_TYPES = {
+    *("bus_stop", "platform", "services", "rest_area"),
+    *("proposed", "steps", "corridor", "elevator", "cycleway"),
+}
 FAME_IMPORTANCE = 0.15
 
 

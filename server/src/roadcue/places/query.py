@@ -1,10 +1,11 @@
 """Parsing of a search query into tokens, each with the index terms that it can match."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
 
-from roadcue.places.house_numbers import get_suffix_code, is_postcode
+from roadcue.places.house_numbers import get_suffix_code, is_postcode, move_lot_marker
 from roadcue.places.lexicon import (
     CONTRACTED_WORDS,
     FILLER_TERMS,
@@ -32,6 +33,7 @@ class TokenKind(Enum):
     WORD = auto()
     STREET_TYPE = auto()
     FILLER = auto()
+    INITIAL = auto()
     NUMBER = auto()
     ORDINAL = auto()
     POSTCODE = auto()
@@ -57,7 +59,12 @@ class Token:
 
 def parse_query(text: str) -> list[Token]:
     text = CONTRACTION_PATTERN.sub(lambda match: CONTRACTED_WORDS[match[0]], text.lower())
-    words = split_words(APARTMENT_PATTERN.sub(r"\1", text))[:MAX_TOKEN_COUNT]
+    text = move_lot_marker(APARTMENT_PATTERN.sub(r"\1", text))
+    return create_tokens(split_words(text)[:MAX_TOKEN_COUNT])
+
+
+def create_tokens(words: Sequence[tuple[str, bool]]) -> list[Token]:
+    """Classify the output of `split_words`. The last word may be unfinished."""
     tokens: list[Token] = []
     for index, (word, has_dot) in enumerate(words):
         term = fold_text(word)
@@ -80,8 +87,10 @@ def classify_term(term: str, previous_kind: TokenKind | None) -> TokenKind:
     # In "5 ул. Ленина" and "4 am Markt", the two-letter word does not belong to the number.
     if follows_number and get_suffix_code(term) is not None and not (is_minor and len(term) == 2):
         return TokenKind.HOUSE_SUFFIX
-    if term in FILLER_TERMS or len(term) == 1:
+    if term in FILLER_TERMS:
         return TokenKind.FILLER
+    if len(term) == 1:
+        return TokenKind.INITIAL
     return TokenKind.STREET_TYPE if term in STREET_TYPE_TERMS else TokenKind.WORD
 
 
@@ -89,12 +98,8 @@ def get_prefix_cost(term: str, kind: TokenKind, has_dot: bool, *, is_last: bool)
     """Return the cost of matching the beginning of a longer term, or None if that is no match."""
     if kind is TokenKind.WORD and (has_dot or term.endswith("str")):
         return ABBREVIATION_COST
-    is_initial = kind is TokenKind.FILLER and len(term) == 1 and term not in FILLER_TERMS
-    if is_initial or (
-        is_last and kind in (TokenKind.WORD, TokenKind.STREET_TYPE, TokenKind.FILLER)
-    ):
-        return PREFIX_COST
-    return None
+    is_unfinished = is_last and kind in (TokenKind.WORD, TokenKind.STREET_TYPE, TokenKind.FILLER)
+    return PREFIX_COST if is_unfinished or kind is TokenKind.INITIAL else None
 
 
 def get_equivalent_terms(term: str, kind: TokenKind) -> dict[str, float]:

@@ -9,19 +9,23 @@ from roadcue.places.house_numbers import HouseNumber, create_house_number
 from roadcue.places.lexicon import MINOR_TERMS
 from roadcue.places.query import Token, TokenKind
 from roadcue.places.schemas import PlaceCategory
-from roadcue.places.terms import CONTEXT_MARK
+from roadcue.places.terms import CONTEXT_MARK, extract_terms
 
-SECONDARY_ALIAS_COST = 0.05
+SECONDARY_ALIAS_COST = 0.12
 INCOMPLETE_NAME_COST = 0.5
 OMITTED_TERM_COST = 0.12
 OMITTED_MINOR_TERM_COST = 0.08
-CONTEXT_TERM_COST = 0.2
+# A word beyond the name is in the place's address or other names, or names something nearby.
+OWN_TERM_COST = 0.15
+NEARBY_TERM_COST = 0.7
 LEADING_HOUSE_NUMBER_COST = 0.1
+UNMATCHED_WORD_COST = 2.0
 UNMATCHED_COST_BY_KIND = {
-    TokenKind.WORD: 2.0,
-    TokenKind.ORDINAL: 2.0,
+    TokenKind.WORD: UNMATCHED_WORD_COST,
+    TokenKind.ORDINAL: UNMATCHED_WORD_COST,
     TokenKind.NUMBER: 1.5,
     TokenKind.STREET_TYPE: 0.9,
+    TokenKind.INITIAL: 0.7,
     TokenKind.HOUSE_SUFFIX: 0.3,
     TokenKind.FILLER: 0.3,
     TokenKind.POSTCODE: 0.0,
@@ -42,12 +46,9 @@ class QueryMatcher:
 
     def match_candidate(self, candidate: Candidate) -> Match:
         """Return the match with the candidate's closest alias."""
-        context_costs: dict[int, float] = {}
-        for term in candidate.search_terms:
-            for cost, token_index in self._get_token_costs(term.removeprefix(CONTEXT_MARK)):
-                context_costs[token_index] = min(cost, context_costs.get(token_index, cost))
+        unmatched_costs = self._compute_unmatched_costs(candidate)
         matches = (
-            self._match_alias(candidate, alias_index, context_costs)
+            self._match_alias(candidate, alias_index, unmatched_costs)
             for alias_index, alias in enumerate(candidate.aliases)
             if alias_index == 0 or any(map(self._get_token_costs, alias.split()))
         )
@@ -57,8 +58,18 @@ class QueryMatcher:
         costs = ((token.get_match_cost(term), index) for index, token in enumerate(self._tokens))
         return [(cost, index) for cost, index in costs if cost is not None]
 
+    def _compute_unmatched_costs(self, candidate: Candidate) -> list[float]:
+        """Return what each token costs if the alias being scored does not contain it."""
+        costs = [UNMATCHED_COST_BY_KIND[token.kind] for token in self._tokens]
+        for term in candidate.search_terms:
+            for cost, index in self._get_token_costs(term.removeprefix(CONTEXT_MARK)):
+                is_nearby = term.startswith(CONTEXT_MARK) and not is_address_term(term, candidate)
+                base_cost = NEARBY_TERM_COST if is_nearby else OWN_TERM_COST
+                costs[index] = min(costs[index], base_cost + cost)
+        return costs
+
     def _match_alias(
-        self, candidate: Candidate, alias_index: int, context_costs: dict[int, float]
+        self, candidate: Candidate, alias_index: int, unmatched_costs: Sequence[float]
     ) -> Match:
         cost, unmatched_indexes = self._align_name(candidate.aliases[alias_index].split())
         if alias_index > 0:
@@ -71,11 +82,7 @@ class QueryMatcher:
             cost += LEADING_HOUSE_NUMBER_COST if house_indexes[0] == 0 else 0
             unmatched_indexes = [i for i in unmatched_indexes if i not in house_indexes]
 
-        for index in unmatched_indexes:
-            unmatched_cost = UNMATCHED_COST_BY_KIND[self._tokens[index].kind]
-            cost += min(
-                unmatched_cost, CONTEXT_TERM_COST + context_costs.get(index, unmatched_cost)
-            )
+        cost += sum(unmatched_costs[index] for index in unmatched_indexes)
         return Match(candidate, cost, house_number)
 
     def _align_name(self, terms: list[str]) -> tuple[float, list[int]]:
@@ -113,3 +120,7 @@ class QueryMatcher:
         while kinds.get(end) in (TokenKind.NUMBER, TokenKind.HOUSE_SUFFIX):
             end += 1
         return range(starts[0], end)
+
+
+def is_address_term(context_term: str, candidate: Candidate) -> bool:
+    return context_term.removeprefix(CONTEXT_MARK) in extract_terms(candidate.address)

@@ -20,11 +20,13 @@ from roadcue.places.candidates import (
 from roadcue.places.coordinates import format_position, parse_position
 from roadcue.places.models import House
 from roadcue.places.query import Token, TokenKind, parse_query
-from roadcue.places.ranking import Match, QueryMatcher
+from roadcue.places.ranking import UNMATCHED_WORD_COST, Match, QueryMatcher
 from roadcue.places.schemas import Place, PlaceCategory
-from roadcue.places.typos import add_corrections
+from roadcue.places.typos import RESPACING_COST, add_corrections, find_respaced_queries
 
 MAX_RESULT_COUNT = 10
+# A corner house such as 8/19 is number 8 of this street and number 19 of the other.
+CORNER_HOUSE_COST = 0.5
 LONGER_HOUSE_SUFFIX_COST = 0.9
 OTHER_HOUSE_SUFFIX_COST = 1.2
 MISSING_HOUSE_COST = 1.3
@@ -73,17 +75,23 @@ async def find_results_with_fallbacks(
     session: AsyncSession, tokens: Sequence[Token], position: Position | None
 ) -> list[Result]:
     """Search as typed; failing that, with typos corrected; failing that, without one word."""
-    results = await find_results(session, tokens, position, omitted_word_count=0)
+    results = await find_results(session, tokens, position)
     if any(result.text_cost < MISSING_HOUSE_COST for result in results):
         return results
+    for respaced_tokens in await find_respaced_queries(session, tokens):
+        results += [
+            result._replace(text_cost=result.text_cost + RESPACING_COST)
+            for result in await find_results(session, respaced_tokens, position)
+        ]
     tokens = await add_corrections(session, tokens)
-    results += await find_results(session, tokens, position, omitted_word_count=0)
+    results += await find_results(session, tokens, position)
     # One matching word out of two says too little, unless a house number goes with it.
     word_count = sum(token.kind is TokenKind.WORD for token in tokens)
     has_number = any(token.kind is TokenKind.NUMBER for token in tokens)
-    if results or word_count < (2 if has_number else 3):
+    is_found = any(result.text_cost < UNMATCHED_WORD_COST for result in results)
+    if is_found or word_count < (2 if has_number else 3):
         return results
-    return await find_results(session, tokens, position, omitted_word_count=1)
+    return results + await find_results(session, tokens, position, omitted_word_count=1)
 
 
 async def find_results(
@@ -91,7 +99,7 @@ async def find_results(
     tokens: Sequence[Token],
     position: Position | None,
     *,
-    omitted_word_count: int,
+    omitted_word_count: int = 0,
 ) -> list[Result]:
     required_tokens = select_required_tokens(tokens)
     filter_query = create_filter_query(required_tokens, len(required_tokens) - omitted_word_count)
@@ -137,6 +145,8 @@ async def find_house_results(session: AsyncSession, matches: Sequence[Match]) ->
 def get_suffix_cost(typed_suffix: str, suffix: str) -> float:
     if suffix == typed_suffix:
         return 0
+    if suffix.startswith(f"{typed_suffix}/"):
+        return CORNER_HOUSE_COST
     return LONGER_HOUSE_SUFFIX_COST if suffix.startswith(typed_suffix) else OTHER_HOUSE_SUFFIX_COST
 
 
@@ -160,6 +170,9 @@ def select_distinct_results(results: Iterable[Result]) -> list[Result]:
 
 
 def is_same_place(result: Result, other: Result) -> bool:
-    return (result.name, result.category) == (other.name, other.category) and (
-        get_distance_m(result.lat, result.lon, other.lat, other.lon) < MIN_DISTINCT_PLACE_DISTANCE_M
-    )
+    if (result.name, result.category) != (other.name, other.category):
+        return False
+    if result.category == PlaceCategory.STREET and result.address == other.address:
+        return True
+    distance_m = get_distance_m(result.lat, result.lon, other.lat, other.lon)
+    return distance_m < MIN_DISTINCT_PLACE_DISTANCE_M

@@ -1,24 +1,28 @@
-"""Correction of one typo a word, against the vocabulary of the map."""
+"""Correction of typos and misplaced spaces, against the vocabulary of the map."""
 
 import string
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from sqlalchemy import Text, any_, bindparam, exists, func, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roadcue.places.models import SearchTerm
-from roadcue.places.query import Token, TokenKind
+from roadcue.places.query import Token, TokenKind, create_tokens
 from roadcue.places.terms import fold_text
 
 TYPO_COST = 1.4
+RESPACING_COST = 0.9
+MAX_RESPACED_QUERY_COUNT = 2
+MIN_SPLIT_PART_LENGTH = 2
 CORRECTED_WORD_LENGTHS = range(4, 31)
 MIN_CORRECTED_PREFIX_LENGTH = 5
 ALPHABETS = (string.ascii_lowercase, "абвгдежзиклмнопрстуфхцчшщъыьэюяіє")
 LAST_CHARACTER = chr(0x10FFFF)
 
-VARIANT = func.unnest(bindparam("prefixes", type_=ARRAY(Text))).column_valued("variant", Text)
+VARIANT = func.unnest(bindparam("prefixes", type_=ARRAY(Text)), type_=Text).column_valued("variant")
 KNOWN_VARIANTS_STATEMENT = union_all(
     select(SearchTerm.term).where(SearchTerm.term == any_(bindparam("terms", type_=ARRAY(Text)))),
     select(VARIANT).where(
@@ -67,3 +71,31 @@ def correct_token(token: Token, corrections: set[str]) -> Token:
         costs_by_prefix = dict.fromkeys(corrections, prefix_cost) | costs_by_prefix
     costs_by_term = dict.fromkeys(corrections, TYPO_COST) | token.costs_by_term
     return replace(token, costs_by_term=costs_by_term, costs_by_prefix=costs_by_prefix)
+
+
+async def find_respaced_queries(
+    session: AsyncSession, tokens: Sequence[Token]
+) -> list[list[Token]]:
+    """Return the query with one space added or removed, wherever that gives known terms."""
+    respacings = list(generate_respacings(tokens))
+    terms = [fold_text(word) for _, _, words in respacings for word in words]
+    parameters = {"terms": terms, "prefixes": []}
+    known_terms = set(await session.scalars(KNOWN_VARIANTS_STATEMENT, parameters))
+    return [
+        [*tokens[:start], *create_tokens([(word, False) for word in words]), *tokens[end:]]
+        for start, end, words in respacings
+        if known_terms.issuperset(map(fold_text, words))
+    ][:MAX_RESPACED_QUERY_COUNT]
+
+
+def generate_respacings(tokens: Sequence[Token]) -> Iterator[tuple[int, int, list[str]]]:
+    """Yield the start and end of a slice of `tokens`, and the words that could replace it."""
+    for index, (token, next_token) in enumerate(pairwise(tokens)):
+        if (joined_word := token.word + next_token.word).isalpha():
+            yield index, index + 2, [joined_word]
+    for index, token in enumerate(tokens):
+        word = token.word
+        cuts = range(MIN_SPLIT_PART_LENGTH, len(word) - MIN_SPLIT_PART_LENGTH + 1)
+        if token.kind is TokenKind.WORD:
+            for cut in sorted(cuts, key=lambda cut: abs(2 * cut - len(word))):
+                yield index, index + 1, [word[:cut], word[cut:]]

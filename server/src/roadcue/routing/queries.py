@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 
 import shapely
+from shapely.geometry.base import BaseGeometry
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -42,7 +43,7 @@ async def list_confirmed_closures(
     return sorted(points, key=lambda point: get_distance_m(origin.lat, origin.lon, *point[:2]))
 
 
-def create_corridor(lines: Sequence[RouteLine]) -> shapely.Geometry:
+def create_corridor(lines: Sequence[RouteLine]) -> BaseGeometry:
     """Return a light geometry that is within `CORRIDOR_RADIUS_M` of every target of `lines`."""
     geometry = shapely.MultiLineString([line.geometry for line in lines])
     tolerance_deg = CORRIDOR_TOLERANCE_M / METERS_PER_DEGREE
@@ -50,7 +51,7 @@ def create_corridor(lines: Sequence[RouteLine]) -> shapely.Geometry:
     return simplified.segmentize(MAX_CORRIDOR_SEGMENT_DEG)
 
 
-async def list_camera_targets(session: AsyncSession, corridor: shapely.Geometry) -> list[Target]:
+async def list_camera_targets(session: AsyncSession, corridor: BaseGeometry) -> list[Target]:
     rows = await session.execute(
         select(ServedCamera.id, ServedCamera.lat, ServedCamera.lon, ServedCamera.heading_deg).where(
             func.ST_DWithin(
@@ -62,7 +63,7 @@ async def list_camera_targets(session: AsyncSession, corridor: shapely.Geometry)
 
 
 async def list_event_targets(
-    session: AsyncSession, corridor: shapely.Geometry, now: datetime
+    session: AsyncSession, corridor: BaseGeometry, now: datetime
 ) -> list[Target]:
     events = await find_active_events_near(session, corridor, CORRIDOR_RADIUS_M, now)
     return [

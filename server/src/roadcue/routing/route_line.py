@@ -42,9 +42,8 @@ class RouteLine:
         self._vectors = np.diff(self._vertices, axis=0)
         self._lengths_m = np.hypot(*self._vectors.T) * scales[:-1]
         self._start_distances_m = np.cumsum(self._lengths_m) - self._lengths_m
-        self._segment_tree = shapely.STRtree(
-            shapely.linestrings(np.stack([self._vertices[:-1], self._vertices[1:]], axis=1))
-        )
+        segments = shapely.linestrings(np.stack([self._vertices[:-1], self._vertices[1:]], axis=1))
+        self._segment_tree = shapely.STRtree(np.asarray(segments))
 
     def locate_targets(self, graph: RoutingGraph, targets: Sequence[Target]) -> dict[str, int]:
         """Map the id of each target on the route to its distance along it, in driving order."""
