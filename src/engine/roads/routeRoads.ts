@@ -17,12 +17,14 @@ const PART_LENGTH_M = 250;
 /** A target belongs to the part with its nearest point, which may lie in a neighboring part. */
 const PART_OVERLAP_M = 80;
 const MAX_LISTED_TARGET_DISTANCE_M = 60;
-const MAX_UNLISTED_EVENT_DISTANCE_M = 15;
+const MAX_UNLISTED_TARGET_DISTANCE_M = 15;
 const MAX_HEADING_DIFFERENCE_DEG = 45;
 
 export interface AlertRoute {
   polyline: Polyline;
   targetIds: ReadonlySet<string>;
+  /** Cameras that were downloaded after the route was planned, so that it cannot list them. */
+  addedCameraIds: ReadonlySet<string>;
   /** Where the search for the car begins; above 0 for a route that is resumed. */
   startOffsetM: number;
 }
@@ -30,10 +32,12 @@ export interface AlertRoute {
 export function createAlertRoute(
   route: Pick<Route, 'polyline' | 'camera_ids' | 'event_ids'>,
   startOffsetM = 0,
+  addedCameraIds: readonly string[] = [],
 ): AlertRoute {
   return {
     polyline: createPolyline(route.polyline),
     targetIds: new Set([...route.camera_ids, ...route.event_ids]),
+    addedCameraIds: new Set(addedCameraIds),
     startOffsetM,
   };
 }
@@ -48,11 +52,11 @@ export interface RouteRoads {
 function findTargetOffsetM(route: AlertRoute, target: Target, startM: number): number | null {
   const isListed = route.targetIds.has(target.id);
   // An event reported after the route was planned cannot be listed.
-  if (!isListed && target.isCamera) return null;
+  if (!isListed && target.isCamera && !route.addedCameraIds.has(target.id)) return null;
   const projections = projectOntoSegments(route.polyline, target, {
     fromM: startM - PART_OVERLAP_M,
     toM: startM + PART_LENGTH_M + PART_OVERLAP_M,
-    maxDistanceM: isListed ? MAX_LISTED_TARGET_DISTANCE_M : MAX_UNLISTED_EVENT_DISTANCE_M,
+    maxDistanceM: isListed ? MAX_LISTED_TARGET_DISTANCE_M : MAX_UNLISTED_TARGET_DISTANCE_M,
   }).filter(
     ({ headingDeg }) =>
       getAngleDifferenceDeg(target.headingDeg ?? headingDeg, headingDeg) <=

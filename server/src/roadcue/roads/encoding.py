@@ -80,6 +80,7 @@ def place_edges(shapes: Sequence[Shape], roads: Sequence[Sequence[Edge]]) -> dic
     placements: dict[Edge, Placement] = {}
     for road_id, edges in enumerate(roads):
         length_m = sum(edge.length_m for edge in edges)
+        shape_length_m = shapes[road_id // 2].line.length
         start_m = 0.0
         for edge in edges:
             placements[edge] = Placement(
