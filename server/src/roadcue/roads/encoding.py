@@ -83,9 +83,7 @@ def place_edges(shapes: Sequence[Shape], roads: Sequence[Sequence[Edge]]) -> dic
         shape_length_m = shapes[road_id // 2].line.length
         start_m = 0.0
         for edge in edges:
-            placements[edge] = Placement(
-                road_id, start_m, shapes[road_id // 2].line.length / length_m
-            )
+            placements[edge] = Placement(road_id, start_m, shape_length_m / length_m)
             start_m += edge.length_m
     return placements
 
