@@ -7,6 +7,8 @@ export interface Device {
   createUuid: () => string;
   /** The phone's preferred languages as ISO 639-1 codes, best first. */
   getLanguageCodes: () => string[];
+  /** The region of the phone's settings as an ISO 3166-1 alpha-2 code. */
+  getRegionCode: () => string | null;
   isInForeground: () => boolean;
   subscribeToForeground: (listener: (isInForeground: boolean) => void) => Unsubscribe;
   setKeepAwake: (isEnabled: boolean) => void;

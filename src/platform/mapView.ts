@@ -60,7 +60,7 @@ export interface MapViewport {
 /** The map SDK's wrapper. It fills its parent and glides the cursor from fix to fix. */
 export interface MapViewProps {
   colorScheme: ColorScheme;
-  /** The map moves when this object changes. `null` leaves it where the user put it. */
+  /** The map moves when this object or `insets` changes. `null` leaves it where the user put it. */
   viewpoint: MapViewpoint | null;
   /** The viewpoint and the provider's logo stay inside these. */
   insets: MapInsets;

@@ -16,6 +16,7 @@ const dark = {
   brandTint: '#1b1d3d',
   danger: '#f87171',
   dangerFill: '#dc2626',
+  dangerHalo: 'rgba(220, 38, 38, 0.3)',
   dangerTint: '#351c27',
   /** Text on `dangerTint`. */
   dangerText: '#f87171',
@@ -25,6 +26,8 @@ const dark = {
   signText: '#0a0b14',
   controlTrack: '#475069',
   routeAlternative: '#64748b',
+  radarFill: 'rgba(99, 102, 241, 0.08)',
+  radarOutline: 'rgba(99, 102, 241, 0.4)',
   scrim: 'rgba(2, 3, 8, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.45)',
 };
@@ -45,6 +48,7 @@ const light: Colors = {
   brandTint: '#eaeafd',
   danger: '#dc2626',
   dangerFill: '#dc2626',
+  dangerHalo: 'rgba(220, 38, 38, 0.3)',
   dangerTint: '#fde8e8',
   dangerText: '#b91c1c',
   caution: '#b45309',
@@ -53,6 +57,8 @@ const light: Colors = {
   signText: '#0a0b14',
   controlTrack: '#a3a9ba',
   routeAlternative: '#94a3b8',
+  radarFill: 'rgba(99, 102, 241, 0.09)',
+  radarOutline: 'rgba(99, 102, 241, 0.3)',
   scrim: 'rgba(26, 27, 46, 0.4)',
   shadow: 'rgba(26, 27, 46, 0.16)',
 };

@@ -14,6 +14,7 @@ export class FakeDevice implements Device {
   getTimeMs = () => Date.now() + this.clockOffsetMs;
   createUuid = () => randomUUID();
   getLanguageCodes = () => this.languageCodes;
+  getRegionCode = () => 'DE';
   isInForeground = () => this.isForeground;
   setKeepAwake = (isEnabled: boolean) => void (this.isKeptAwake = isEnabled);
   playHaptic = (feedback: HapticFeedback) => void this.haptics.push(feedback);

@@ -1,0 +1,1 @@
+export { CameraSheet as default } from '../../src/components/drive/CameraSheet';

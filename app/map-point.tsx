@@ -1,0 +1,1 @@
+export { MapPointSheet as default } from '../src/components/drive/MapPointSheet';

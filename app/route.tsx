@@ -1,0 +1,1 @@
+export { RoutePreviewScreen as default } from '../src/components/route/RoutePreviewScreen';

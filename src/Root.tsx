@@ -1,0 +1,25 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+import { InsetsOverrideContext } from './contexts/InsetsOverrideContext';
+import { ServicesContext } from './contexts/ServicesContext';
+import type { Services } from './services/createServices';
+
+const routeModules = require.context('../app');
+
+interface RootProps {
+  services: Services;
+  insets?: EdgeInsets;
+}
+
+/** The app's component tree, which every entry point renders with its own services. */
+export function Root({ services, insets }: RootProps): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <InsetsOverrideContext value={insets}>
+        <ExpoRoot context={routeModules} />
+      </InsetsOverrideContext>
+    </ServicesContext>
+  );
+}
