@@ -11,7 +11,7 @@ export interface StoredValue<Value> {
 }
 
 export function createStoredValue<Value>(
-  storage: KeyValueStorage,
+  storage: Omit<KeyValueStorage, 'getAllKeys'>,
   key: string,
   schema: ZodType<Value>,
 ): StoredValue<Value> {
