@@ -1,0 +1,41 @@
+import type { ColorScheme } from '../../src/types/common';
+
+const dark = {
+  land: '#0d0f1b',
+  greenery: '#10281f',
+  water: '#12284a',
+  building: '#191c2e',
+  railway: '#2a2e48',
+  roadCasing: '#0d0f1b',
+  roads: {
+    service_road: '#1e2237',
+    minor_road: '#262b45',
+    medium_road: '#30365a',
+    major_road: '#3c4370',
+    highway: '#4a5288',
+  },
+  label: '#8f9bb8',
+  parkLabel: '#5f9c80',
+};
+
+export type MapPalette = typeof dark;
+
+const light: MapPalette = {
+  land: '#eceef6',
+  greenery: '#cfe8d3',
+  water: '#b4d8f5',
+  building: '#dcdfec',
+  railway: '#c3c7d8',
+  roadCasing: '#d8dbe8',
+  roads: {
+    service_road: '#f9fafd',
+    minor_road: '#ffffff',
+    medium_road: '#ffffff',
+    major_road: '#fff1c9',
+    highway: '#ffdf9e',
+  },
+  label: '#596179',
+  parkLabel: '#3d7554',
+};
+
+export const MAP_PALETTES: Record<ColorScheme, MapPalette> = { dark, light };

@@ -1,0 +1,37 @@
+"""The routes that only the dev entry has."""
+
+from fastapi import APIRouter, Request, Response
+from pydantic import BaseModel
+
+from roadcue.dependencies import RequestSession
+from roadcue.geo import Position
+from roadcue_dev.basemap.queries import find_main_road_positions, render_tile
+from roadcue_dev.mail_sink import Mail, MailSink
+
+MAIN_ROAD_POSITION_COUNT = 12
+
+router = APIRouter(prefix="/dev", include_in_schema=False)
+
+
+class LoadedMap(BaseModel):
+    digest: str
+    main_road_positions: list[Position]
+    """Nearest to the center of the map first."""
+
+
+@router.get("/map")
+async def get_loaded_map(request: Request, session: RequestSession) -> LoadedMap:
+    positions = await find_main_road_positions(session, MAIN_ROAD_POSITION_COUNT)
+    return LoadedMap(digest=request.app.state.map_digest, main_road_positions=positions)
+
+
+@router.get("/tiles/{zoom}/{x}/{y}")
+async def get_tile(zoom: int, x: int, y: int, session: RequestSession) -> Response:
+    tile = await render_tile(session, zoom, x, y)
+    return Response(tile, media_type="application/vnd.mapbox-vector-tile")
+
+
+@router.get("/mails")
+async def list_mails(request: Request) -> list[Mail]:
+    mail_sink: MailSink = request.app.state.mail_sink
+    return list(mail_sink.mails)
