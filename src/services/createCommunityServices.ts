@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createAccountService, type AccountActions } from './account/accountService';
 import { createSession } from './account/session';
 import { createSettingsSync } from './account/settingsSync';
-import { createAreaSync } from './events/areaSync';
+import { createAreaSync, type AreaRefresher } from './events/areaSync';
 import { createEventActions, type EventActions } from './events/eventActions';
 import { createEventCache } from './events/eventCache';
 import { createEventPublisher } from './events/eventPublisher';
@@ -15,7 +15,7 @@ import type { Service, ServiceContext } from './serviceContext';
 
 export interface CommunityServices extends Service {
   account: AccountActions;
-  events: EventActions & EventQueries;
+  events: EventActions & EventQueries & AreaRefresher;
 }
 
 /** Builds the services that fill the session and event stores. */
@@ -33,19 +33,24 @@ export function createCommunityServices(
   );
   const account = createAccountService(context, session, queue);
   const actions = createEventActions(context, queue);
+  const areaSync = createAreaSync(context, session, cache, onCamerasUpdated);
   // In start order: stored state is loaded before anything that uses the network can replace it.
   const services: Service[] = [
     account,
     createEventSnapshot(context, cache),
     queue,
     createEventPublisher(context, cache, queue),
-    createAreaSync(context, session, cache, onCamerasUpdated),
+    areaSync,
     createSettingsSync(context, session),
   ];
 
   return {
     account,
-    events: { ...actions, ...createEventQueries(context, cache) },
+    events: {
+      ...actions,
+      ...createEventQueries(context, cache),
+      refreshEvents: areaSync.refreshEvents,
+    },
     async start() {
       for (const service of services) {
         await service.start();

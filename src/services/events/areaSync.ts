@@ -18,6 +18,11 @@ const MAX_RESYNC_DELAY_MS = 3_000;
 /** A smaller change of the clock offset is network latency. */
 const CLOCK_TOLERANCE_MS = 2_000;
 
+export interface AreaRefresher {
+  /** Refetches the events around the car. Resolves when the attempt has finished. */
+  refreshEvents: () => Promise<void>;
+}
+
 interface Area extends Coordinates {
   r: number;
 }
@@ -28,7 +33,7 @@ export function createAreaSync(
   session: Session,
   cache: EventCache,
   onCamerasUpdated: () => void,
-): Service {
+): Service & AreaRefresher {
   const { api, platform, stores } = context;
   const refetchTask = createSyncTask(context, refetchEvents);
   const refetchTimer = createTimer(context, refetchTask.requestRun);
@@ -127,6 +132,7 @@ export function createAreaSync(
   }
 
   return {
+    refreshEvents: refetchTask.requestRun,
     async start() {
       refetchTask.start();
       subscriptions = [stores.drive, stores.device, stores.car].map((store) =>

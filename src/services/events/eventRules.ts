@@ -1,5 +1,9 @@
+import { z } from 'zod';
+
+import { EVENT_TYPES } from '../../types/alerts';
+import { DIRECTIONS, type Direction } from '../../types/events';
 import type { Coordinates } from '../../types/geo';
-import type { Direction } from '../../types/events';
+import { countCharacters, normalizeText } from '../../utils/userText';
 
 // The server enforces these limits. The app knows them to explain a refusal before the tap.
 export const MAX_REPORT_DISTANCE_M = 1_000;
@@ -7,6 +11,17 @@ export const MAX_VOTE_DISTANCE_M = 2_000;
 export const MAX_COMMENT_LENGTH = 140;
 
 export const EVENT_LIST_RADIUS_M = 20_000;
+
+export const reportFormSchema = z.object({
+  type: z.enum(EVENT_TYPES),
+  direction: z.enum(DIRECTIONS),
+  comment: z
+    .string()
+    .overwrite(normalizeText)
+    .refine((comment) => countCharacters(comment) <= MAX_COMMENT_LENGTH),
+});
+
+export type ReportFormValues = z.infer<typeof reportFormSchema>;
 
 /** `mapPoint` is the long-pressed point, when the report is not at the car's position. */
 export function getDefaultDirection(courseDeg: number | null, mapPoint?: Coordinates): Direction {

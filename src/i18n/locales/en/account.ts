@@ -78,14 +78,14 @@ export const account = {
     emptyTitle: 'No active events',
     emptyBody: 'Events that you report stay here while they’re on the map.',
     failedTitle: 'Couldn’t load your events',
-    offline: 'Can’t reach Roadcue. This list may be incomplete.',
+    incomplete: 'This list may be incomplete.',
     formatDelete: (typeName: string): string => `Delete: ${typeName}`,
   },
   hiddenDrivers: {
     title: 'Hidden drivers',
     emptyTitle: 'No hidden drivers',
     emptyBody: 'To hide a driver, open one of their events and tap the ••• button.',
-    show: 'Unhide',
+    hint: 'Their events are hidden on this phone. Tap the eye to show them again.',
     formatShow: (nickname: string): string => `Unhide ${nickname}`,
   },
   manage: {

@@ -5,10 +5,11 @@ export const events = {
     searching: 'Looking around you…',
     filterLabel: 'Event type',
     allTypes: 'All',
-    offline: 'You’re offline. These are the last known events.',
+    offlineTitle: 'You’re offline',
+    offlineBody: 'These are the last known events.',
     emptyTitle: 'No events nearby',
     emptyBody: 'The road looks clear. If you see something, let other drivers know.',
-    emptyOfflineBody: 'You’re offline. New events will appear when you reconnect.',
+    emptyOfflineBody: 'New events will appear when you reconnect.',
     emptyFilterBody: 'Nothing of this type right now. Other types have events.',
     showAll: 'Show all events',
     report: 'Report an event',
@@ -46,7 +47,6 @@ export const events = {
     discardTitle: 'Discard this report?',
     discardBody: 'Your comment will be lost.',
     discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   detail: {
     you: 'You',
@@ -56,6 +56,7 @@ export const events = {
     formatVoteCounts: (confirms: number, refutes: number): string =>
       `Still there: ${confirms} · Not there: ${refutes}`,
     formatVoteRange: (distance: string): string => `You can vote within ${distance} of the event.`,
+    ownVotes: { confirm: 'You said it’s still there.', refute: 'You said it’s not there.' },
     signInHint: 'Sign in to vote and react.',
     offline: 'You’re offline. Changes will be sent later.',
     reactions: {

@@ -80,14 +80,14 @@ export const account: typeof english = {
     emptyTitle: 'Нет активных событий',
     emptyBody: 'Добавленные вами события видны здесь, пока они на карте.',
     failedTitle: 'Не удалось загрузить ваши события',
-    offline: 'Нет связи с Roadcue. Список может быть неполным.',
+    incomplete: 'Список может быть неполным.',
     formatDelete: (typeName) => `Удалить: ${typeName}`,
   },
   hiddenDrivers: {
     title: 'Скрытые водители',
     emptyTitle: 'Скрытых водителей нет',
     emptyBody: 'Чтобы скрыть водителя, откройте его событие и нажмите кнопку •••.',
-    show: 'Вернуть',
+    hint: 'Их события скрыты на этом телефоне. Нажмите на значок глаза, чтобы вернуть их.',
     formatShow: (nickname) => `Вернуть ${nickname}`,
   },
   manage: {

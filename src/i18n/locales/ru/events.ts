@@ -7,10 +7,11 @@ export const events: typeof english = {
     searching: 'Ищем рядом с вами…',
     filterLabel: 'Тип события',
     allTypes: 'Все',
-    offline: 'Нет сети. Показаны последние известные события.',
+    offlineTitle: 'Нет сети',
+    offlineBody: 'Показаны последние известные события.',
     emptyTitle: 'Рядом нет событий',
     emptyBody: 'Похоже, дорога свободна. Заметите что-нибудь — предупредите других.',
-    emptyOfflineBody: 'Нет сети. Новые события появятся, когда связь вернётся.',
+    emptyOfflineBody: 'Новые события появятся, когда связь вернётся.',
     emptyFilterBody: 'Событий этого типа сейчас нет, но есть другие.',
     showAll: 'Показать все',
     report: 'Добавить событие',
@@ -48,7 +49,6 @@ export const events: typeof english = {
     discardTitle: 'Закрыть без отправки?',
     discardBody: 'Комментарий не сохранится.',
     discard: 'Не отправлять',
-    keepEditing: 'Продолжить',
   },
   detail: {
     you: 'Вы',
@@ -57,6 +57,10 @@ export const events: typeof english = {
     notThere: 'Уже нет',
     formatVoteCounts: (confirms, refutes) => `На месте: ${confirms} · Уже нет: ${refutes}`,
     formatVoteRange: (distance) => `Голосовать можно не дальше ${distance} от события.`,
+    ownVotes: {
+      confirm: 'Вы ответили, что оно на месте.',
+      refute: 'Вы ответили, что его уже нет.',
+    },
     signInHint: 'Войдите, чтобы голосовать и ставить реакции.',
     offline: 'Нет сети. Изменения отправятся позже.',
     reactions: {

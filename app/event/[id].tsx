@@ -1,0 +1,1 @@
+export { EventSheet as default } from '../../src/components/events/EventSheet';

@@ -1,0 +1,1 @@
+export { HiddenDriversScreen as default } from '../src/components/profile/HiddenDriversScreen';

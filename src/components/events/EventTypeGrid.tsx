@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useScreenSize } from '../../hooks/useScreenSize';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
+import { useTranslations } from '../../hooks/useTranslations';
+import { RADII, SPACING, TOUCH_TARGETS } from '../../theme';
+import { EVENT_TYPES } from '../../types/alerts';
+import type { EventType } from '../../types/api';
+import { AlertBadge, Text, Touchable } from '../ui';
+
+/** The screen width that four labels need for each unit of font scale. */
+const WIDTH_PER_FONT_SCALE = 320;
+
+interface EventTypeGridProps {
+  value: EventType | undefined;
+  onChange: (type: EventType) => void;
+}
+
+export function EventTypeGrid({ value, onChange }: EventTypeGridProps): ReactElement {
+  const { colors } = useTheme();
+  const { common, events } = useTranslations();
+  const { device } = useServices().platform;
+  const { width } = useScreenSize();
+
+  function selectType(type: EventType): void {
+    device.playHaptic('selection');
+    onChange(type);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={events.report.typeLabel} style={styles.grid}>
+      {EVENT_TYPES.map((type) => (
+        <Touchable
+          key={type}
+          role="radio"
+          aria-checked={type === value}
+          onPress={() => selectType(type)}
+          style={[
+            styles.cell,
+            type === value && { borderColor: colors.brand, backgroundColor: colors.brandTint },
+          ]}
+        >
+          <AlertBadge type={type} size={TOUCH_TARGETS.driving} />
+          <Text
+            size="caption"
+            weight="bold"
+            isCentered
+            maxFontSizeMultiplier={Math.max(1, width / WIDTH_PER_FONT_SCALE)}
+          >
+            {common.alertTypes[type]}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
+  cell: {
+    width: '25%',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.lg,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+});
