@@ -1,6 +1,6 @@
 import { getAngleDifferenceDeg, getBearingDeg, getDistanceM } from '../geometry/spherical';
 import { KMH_PER_MPS, type CarState } from '../motion';
-import { findMarksAhead, type RoadPosition } from '../roads/road';
+import { findMarksAhead, type RoadPosition, type Turn } from '../roads/road';
 import { getRoutePosition, isOffNetwork, type RoadTracking } from '../roads/roadTracking';
 import type { Target, TargetSet } from './targets';
 
@@ -21,6 +21,11 @@ const PLAUSIBLE_MATCH_COST = 2;
 /** When the car's road is uncertain, an alert waits until the target is this near. */
 const LAST_CHANCE_LEAD_S = 9;
 const MIN_LAST_CHANCE_DISTANCE_M = 80;
+/** The least useful warning, including the time to recognize that the car has turned. */
+const MIN_LEAD_S = 6.5;
+/** The speed at which a car can take a corner, and its mean speed as it accelerates out. */
+const CORNER_SPEED_MPS = 8;
+const CORNER_EXIT_SPEED_MPS = 11;
 
 /** A target that is ahead of the car. */
 export interface Detection {
@@ -60,6 +65,13 @@ function detectInCone(
   return detections;
 }
 
+/** Whether the car can take the turn, and would then reach the target too soon for an alert. */
+function needsAlertBeforeTurn({ isFork, targetDistanceM }: Turn, car: CarState): boolean {
+  if (isFork) return targetDistanceM <= car.speedMps * MIN_LEAD_S;
+  const canTurn = car.isBraking || car.speedMps <= CORNER_SPEED_MPS;
+  return canTurn && targetDistanceM <= CORNER_EXIT_SPEED_MPS * MIN_LEAD_S;
+}
+
 function detectAlongRoad(
   start: RoadPosition,
   car: CarState,
@@ -69,10 +81,9 @@ function detectAlongRoad(
   const lastChanceM = Math.max(MIN_LAST_CHANCE_DISTANCE_M, car.speedMps * LAST_CHANCE_LEAD_S);
   return findMarksAhead(start, rangeM).map(({ mark, distanceM }) => {
     const isLastChance = distanceM <= lastChanceM;
-    const canStartAlert =
-      mark.distanceAfterTurnM === null
-        ? isBestMatch || isLastChance
-        : isBestMatch && isLastChance && car.isBraking;
+    const canStartAlert = mark.turn
+      ? isLastChance && needsAlertBeforeTurn(mark.turn, car)
+      : isBestMatch || isLastChance;
     return { target: mark.target, distanceM, canStartAlert };
   });
 }

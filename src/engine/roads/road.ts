@@ -4,11 +4,17 @@ import { getPointAt, type Polyline, type PolylinePoint } from '../geometry/polyl
 /** Bounds the walk over `getContinuation`, which can cycle, as on a roundabout. */
 const MAX_CONTINUATION_COUNT = 64;
 
+export interface Turn {
+  /** Whether the turn is shallow enough to take without braking. */
+  isFork: boolean;
+  targetDistanceM: number;
+}
+
 export interface RoadMark {
   target: Target;
   offsetM: number;
-  /** Set when the target is on another road: its distance from the junction at `offsetM`. */
-  distanceAfterTurnM: number | null;
+  /** Set when the target is on another road, which branches off at `offsetM`. */
+  turn: Turn | null;
 }
 
 /** One driving direction of a mapped road, or one part of a route. */
@@ -52,7 +58,7 @@ export function findMarksAhead(start: RoadPosition, rangeM: number): MarkAhead[]
     for (const mark of entry.road.getMarks()) {
       if (mark.offsetM < entry.offsetM) continue;
       const distanceM =
-        entryDistanceM + mark.offsetM - entry.offsetM + (mark.distanceAfterTurnM ?? 0);
+        entryDistanceM + mark.offsetM - entry.offsetM + (mark.turn?.targetDistanceM ?? 0);
       if (distanceM <= rangeM) marksAhead.push({ mark, distanceM });
     }
   }

@@ -13,7 +13,9 @@ export type ApproachMap = ApiSchemas['ApproachMap'];
 const CELLS_PER_DEGREE = 200;
 const ONEWAY_FLAG = 1;
 const TUNNEL_FLAG = 2;
-const MARK_FIELD_COUNT = 3;
+const MARK_FIELD_COUNT = 4;
+const ON_ROAD_MARK = 0;
+const FORK_MARK = 1;
 
 function createArraySchema<Item>() {
   return z.custom<Item[]>(Array.isArray);
@@ -46,9 +48,13 @@ export function createRoadNetwork(
     const fields = map.marks[roadId] ?? [];
     const marks: RoadMark[] = [];
     for (let index = 0; index < fields.length; index += MARK_FIELD_COUNT) {
-      const [targetIndex = 0, offsetM = 0, distanceAfterTurnM = 0] = fields.slice(index);
+      const [targetIndex = 0, offsetM = 0, kind, targetDistanceM = 0] = fields.slice(
+        index,
+        index + MARK_FIELD_COUNT,
+      );
+      const turn = kind === ON_ROAD_MARK ? null : { isFork: kind === FORK_MARK, targetDistanceM };
       const target = getTarget(map.target_ids[targetIndex] ?? '');
-      if (target) marks.push({ target, offsetM, distanceAfterTurnM: distanceAfterTurnM || null });
+      if (target) marks.push({ target, offsetM, turn });
     }
     return marks;
   }

@@ -75,7 +75,7 @@ export function createRouteRoads(route: AlertRoute, targetSets: readonly TargetS
       .flatMap((set) => set.findTargets(start, PART_LENGTH_M + MAX_LISTED_TARGET_DISTANCE_M))
       .flatMap((target) => {
         const offsetM = findTargetOffsetM(route, target, startM);
-        return offsetM === null ? [] : [{ target, offsetM, distanceAfterTurnM: null }];
+        return offsetM === null ? [] : [{ target, offsetM, turn: null }];
       });
   }
 

@@ -12,7 +12,7 @@ from shapely import LineString
 
 from roadcue.geo import METERS_PER_DEGREE
 from roadcue.roads.graph import Edge
-from roadcue.roads.paths import Mark
+from roadcue.roads.paths import Mark, Turn
 from roadcue.roads.plane import Floats, Plane
 from roadcue.roads.schemas import ApproachMap
 
@@ -24,6 +24,9 @@ CELL_MARGIN_M = 50
 CELL_SAMPLE_INTERVAL_M = 30
 ONEWAY_FLAG = 1
 TUNNEL_FLAG = 2
+ON_ROAD_MARK, FORK_MARK, CORNER_MARK = range(3)
+# A car takes a turn up to this angle without braking.
+MAX_FORK_ANGLE_DEG = 40
 
 
 class Shape(NamedTuple):
@@ -54,6 +57,13 @@ def encode_polyline(lat_lon_pairs: Floats) -> str:
             value >>= 5
         characters.append(chr(value + 63))
     return "".join(characters)
+
+
+def encode_turn(turn: Turn | None) -> tuple[int, int]:
+    if turn is None:
+        return ON_ROAD_MARK, 0
+    kind = FORK_MARK if turn.angle_deg <= MAX_FORK_ANGLE_DEG else CORNER_MARK
+    return kind, round(turn.target_distance_m)
 
 
 def create_shape(edges: Sequence[Edge]) -> Shape:
@@ -134,11 +144,11 @@ def encode_approach_map(
         return [
             field
             for edge in edges
-            for target_index, offset_m, distance_after_turn_m in marks_by_edge.get(edge, ())
+            for target_index, offset_m, turn in marks_by_edge.get(edge, ())
             for field in (
                 wire_indexes.setdefault(target_ids[target_index], len(wire_indexes)),
                 placements[edge].get_offset_m(offset_m),
-                0 if distance_after_turn_m is None else max(1, round(distance_after_turn_m)),
+                *encode_turn(turn),
             )
         ]
 

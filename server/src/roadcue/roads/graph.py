@@ -91,11 +91,15 @@ def create_edges(parts: Sequence[tuple[Way, list[Vertex]]]) -> list[Edge]:
     ]
 
 
+def get_turn_angle_deg(edge: Edge, successor: Edge) -> float:
+    return get_angle_difference_deg(edge.end_heading_deg, successor.start_heading_deg)
+
+
 def get_turn_cost(edge: Edge, successor: Edge) -> float:
     """Return how unlikely the turn is. Drivers tend to stay on their road and on its class."""
     way, next_way = edge.way, successor.way
     return (
-        get_angle_difference_deg(edge.end_heading_deg, successor.start_heading_deg)
+        get_turn_angle_deg(edge, successor)
         + RANK_DROP_COST * max(0, next_way.rank - way.rank)
         + LINK_ENTRY_COST * (next_way.is_link and not way.is_link)
         - SAME_NAME_BONUS * (way.name != "" and way.name == next_way.name)

@@ -6,7 +6,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from itertools import count
 from typing import NamedTuple
 
-from roadcue.roads.graph import Edge
+from roadcue.roads.graph import Edge, get_turn_angle_deg
 from roadcue.roads.snapping import Snap
 
 # The alert distance at 200 km/h.
@@ -16,11 +16,16 @@ MAX_DISTANCE_AFTER_TURN_M = 120
 TURN_APPROACH_LENGTH_M = 300
 
 
+class Turn(NamedTuple):
+    angle_deg: float
+    target_distance_m: float
+
+
 class Mark(NamedTuple):
     target_index: int
     offset_m: float
     # None for a target on the edge itself.
-    distance_after_turn_m: float | None
+    turn: Turn | None
 
 
 def find_turn_marks(target_index: int, snap: Snap) -> Iterator[tuple[Edge, Mark]]:
@@ -37,7 +42,8 @@ def find_turn_marks(target_index: int, snap: Snap) -> Iterator[tuple[Edge, Mark]
             if predecessor.continuation is edge:
                 pending.append((predecessor, distance_m + predecessor.length_m))
             else:
-                yield predecessor, Mark(target_index, predecessor.length_m, distance_m)
+                turn = Turn(get_turn_angle_deg(predecessor, edge), distance_m)
+                yield predecessor, Mark(target_index, predecessor.length_m, turn)
 
 
 def place_marks(snaps_by_target: Sequence[Sequence[Snap]]) -> dict[Edge, list[Mark]]:
@@ -76,4 +82,4 @@ def find_approach_edges(marks_by_edge: Mapping[Edge, Sequence[Mark]]) -> set[Edg
 
 
 def get_range_m(mark: Mark) -> float:
-    return APPROACH_LENGTH_M if mark.distance_after_turn_m is None else TURN_APPROACH_LENGTH_M
+    return APPROACH_LENGTH_M if mark.turn is None else TURN_APPROACH_LENGTH_M

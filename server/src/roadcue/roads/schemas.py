@@ -18,8 +18,9 @@ class ApproachMap(BaseModel):
         "the road ids and an offset in meters. Empty when that leads to no target."
     )
     marks: list[list[int]] = Field(
-        description="By road: triples of an index in `target_ids`, an offset in meters, and 0 for "
-        "a target on the road or else the target's distance after a turn at that offset."
+        description="By road: groups of four. An index in `target_ids`; an offset in meters; 0 for "
+        "a target at that offset, 1 for one after a fork there, 2 for one after a corner; and the "
+        "target's distance from the offset in meters."
     )
     cells: dict[str, list[int]] = Field(
         description="By 0.005° cell, as `row,column`: differences of the indexes of nearby shapes."
