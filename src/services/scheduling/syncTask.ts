@@ -21,7 +21,8 @@ export function createSyncTask(
 ): SyncTask {
   const { device } = context.stores;
   const retryTimer = createTimer(context, requestRun);
-  let unsubscribe: Unsubscribe | null = null;
+  let unsubscribe: Unsubscribe | undefined;
+  let isStarted = false;
   let lastRun = Promise.resolve();
   let isRunQueued = false;
   let failureCount = 0;
@@ -29,14 +30,14 @@ export function createSyncTask(
   async function runOnce(): Promise<void> {
     isRunQueued = false;
     retryTimer.cancel();
-    if (!unsubscribe || !device.getState().isOnline) {
+    if (!isStarted || !device.getState().isOnline) {
       return;
     }
     try {
       await synchronize();
       failureCount = 0;
     } catch {
-      if (unsubscribe) {
+      if (isStarted) {
         retryTimer.schedule(computeRetryDelayMs(failureCount++));
       }
     }
@@ -52,6 +53,7 @@ export function createSyncTask(
 
   return {
     start() {
+      isStarted = true;
       unsubscribe = device.subscribe((state, previous) => {
         const hasReconnected = state.isOnline && !previous.isOnline;
         if (hasReconnected || (state.isInForeground && !previous.isInForeground)) {
@@ -62,8 +64,8 @@ export function createSyncTask(
       void requestRun();
     },
     stop() {
+      isStarted = false;
       unsubscribe?.();
-      unsubscribe = null;
       retryTimer.cancel();
     },
     requestRun,
