@@ -77,7 +77,7 @@ export function parseMarkerId(markerId: string): { kind: string; targetId: strin
   return { kind: markerId.slice(0, separatorIndex), targetId: markerId.slice(separatorIndex + 1) };
 }
 
-function createEventMarker(event: NearbyEvent, { common }: Translations): MapMarker {
+export function createEventMarker(event: NearbyEvent, { common }: Translations): MapMarker {
   return {
     id: `event/${event.id}`,
     position: { lat: event.lat, lon: event.lon },

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useStartup } from '../../hooks/useStartup';
@@ -8,13 +8,14 @@ import { StartScreen } from './StartScreen';
 
 const SHEET_ROUTES = ['camera/[id]', 'event/[id]', 'map-point', 'report'];
 
+// Contained modals stay inside the root view on iOS, so toasts appear above them.
 const SHEET_OPTIONS = {
-  presentation: 'transparentModal',
+  presentation: 'containedTransparentModal',
   animation: 'none',
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
-const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'fade' } as const;
+const MODAL_OPTIONS = { presentation: 'containedModal', animation: 'fade' } as const;
 
 export function RootNavigator(): ReactElement {
   const { colors } = useTheme();
@@ -38,10 +39,16 @@ export function RootNavigator(): ReactElement {
           ))}
         </Stack>
       )}
-      <ToastHost />
+      <RouteAwareToastHost />
       {startScreenPhase !== 'hidden' && (
         <StartScreen isFading={startScreenPhase === 'fading'} isNameVisible={canRenderScreens} />
       )}
     </>
   );
+}
+
+/** A toast at the bottom would cover the buttons of an open sheet. */
+function RouteAwareToastHost(): ReactElement {
+  const isSheetOpen = SHEET_ROUTES.includes(useSegments().join('/'));
+  return <ToastHost edge={isSheetOpen ? 'top' : 'bottom'} />;
 }

@@ -17,8 +17,12 @@ const VARIANT_ICONS = {
   error: { name: 'alert-circle', color: 'danger' },
 } as const;
 
+interface ToastHostProps {
+  edge: 'top' | 'bottom';
+}
+
 /** Shows the oldest toast. Its timer runs only while the app is on screen. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ edge }: ToastHostProps): ReactElement | null {
   const toast = useAppStore('toasts', ({ toasts }) => toasts[0]);
   const dismissToast = useAppStore('toasts', (state) => state.dismissToast);
   const isInForeground = useAppStore('device', (state) => state.isInForeground);
@@ -37,8 +41,9 @@ export function ToastHost(): ReactElement | null {
   if (!toast) {
     return null;
   }
+  const offset = edge === 'top' ? insets.top : insets.bottom + TAB_BAR_HEIGHT;
   return (
-    <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.sm }]}>
+    <View style={[styles.host, { [edge]: offset + SPACING.sm }]}>
       <Animated.View
         key={toast.message}
         role="status"

@@ -1,0 +1,36 @@
+import { FakeNetwork } from '../../../test/fakes/FakeNetwork';
+import { ConnectionError, createApiClient, readResponse } from './apiClient';
+
+function searchWithHandler(handler: (request: Request) => Response | Promise<Response>) {
+  const network = new FakeNetwork();
+  network.setHandler('GET /places', handler);
+  const api = createApiClient('http://localhost', network);
+  return readResponse(api.GET('/places', { params: { query: { q: 'zoo' } } }));
+}
+
+afterEach(() => jest.useRealTimers());
+
+test("the server's error shape becomes an ApiError with its code", async () => {
+  const call = searchWithHandler(() =>
+    Response.json({ code: 'no_map', message: '' }, { status: 503 }),
+  );
+
+  await expect(call).rejects.toMatchObject({ status: 503, code: 'no_map' });
+});
+
+test.each([200, 403])('an HTML page with status %d is a ConnectionError', async (status) => {
+  const call = searchWithHandler(() => new Response('<html>Sign in to Wi-Fi</html>', { status }));
+
+  await expect(call).rejects.toThrow(ConnectionError);
+});
+
+test('a request without an answer times out', async () => {
+  jest.useFakeTimers();
+  const call = searchWithHandler(
+    ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  ).catch((error) => error);
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await call).toBeInstanceOf(ConnectionError);
+});
