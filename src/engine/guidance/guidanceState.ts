@@ -26,13 +26,10 @@ export interface GuidanceState {
 
 export type GuidanceEffect = { type: 'prompt'; prompt: Prompt } | { type: 'arrival' };
 
-/** `progress` is where the car last was on the route: by default, where it was planned. */
+/** `progress` is where the car last was on the route, or where the route was planned. */
 export function createGuidanceState(
   route: GuidanceRoute,
-  progress: { position: Coordinates; offsetM: number } = {
-    position: route.route.origin,
-    offsetM: 0,
-  },
+  progress: { position: Coordinates; offsetM: number },
 ): GuidanceState {
   const tracking = createRouteTracking(progress.position, progress.offsetM);
   return { route, tracking, lastPrompt: null, speedKmh: 0, hasArrived: false };

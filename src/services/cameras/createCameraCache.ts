@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import type { Polyline } from '../../engine/geometry/polyline';
 import type { CameraState } from '../../stores/cameraStore';
-import type { CameraTile, Route } from '../../types/api';
+import type { CameraTile } from '../../types/api';
 import type { Unsubscribe } from '../../types/common';
 import type { Coordinates } from '../../types/geo';
 import { ConnectionError } from '../api/apiClient';
@@ -9,7 +10,7 @@ import { createSyncTask } from '../scheduling/syncTask';
 import { createTimer } from '../scheduling/timer';
 import type { Service, ServiceContext } from '../serviceContext';
 import { createStoredValue } from '../storage/storedValue';
-import { downloadTile } from './tileDownload';
+import { downloadTile, findAddedCameraIds } from './tileDownload';
 import { getNeighborhoodTileKeys, getRouteTileKeys, getTileKeysInAlertRange } from './tileGrid';
 import { createTileStorage, type CachedTile } from './tileStorage';
 
@@ -18,6 +19,12 @@ const REFRESH_AGE_MS = DAY_MS;
 const OUTDATED_AGE_MS = 7 * DAY_MS;
 const AGE_CHECK_INTERVAL_MS = 10 * 60_000;
 
+interface CachedRoute {
+  polyline: Polyline;
+  /** Receives the cameras that a download brings and that the route's planner may not have known. */
+  onCamerasAdded: (cameraIds: string[]) => void;
+}
+
 /** Keeps the car's tile and its neighbors in memory, and every downloaded tile in storage. */
 export interface CameraCache extends Service {
   /** The array is replaced only when a tile changes. */
@@ -25,7 +32,7 @@ export interface CameraCache extends Service {
   /** Resolves when the stored tiles in alert range are in memory. It never waits for the network. */
   loadTilesAround: (position: Coordinates) => Promise<void>;
   /** Downloads the tiles along a route and protects them from eviction. */
-  setRoute: (route: Route | null) => void;
+  setRoute: (route: CachedRoute | null) => void;
   /** Downloads the tiles that are missing or a day old. */
   refreshTiles: () => Promise<void>;
 }
@@ -49,6 +56,7 @@ export function createCameraCache(context: ServiceContext): CameraCache {
   let neighborhoodKeys: string[] = [];
   /** Includes the previous neighborhood, so that driving along a tile edge reloads nothing. */
   let retainedKeys: string[] = [];
+  let route: (CachedRoute & { setAtMs: number }) | null = null;
   let routeKeys: string[] = [];
   let uncheckedRouteKeys = new Set<string>();
   let hasRefreshFailed = false;
@@ -125,6 +133,9 @@ export function createCameraCache(context: ServiceContext): CameraCache {
     }
     const current = await downloadTile(context, key, cached);
     retainTile(key, current);
+    if (route && current.tile !== cached?.tile) {
+      route.onCamerasAdded(findAddedCameraIds(current.tile, cached?.tile, route.setAtMs));
+    }
     const write =
       current.tile === cached?.tile
         ? tileStorage.writeCheckTime(key, current)
@@ -212,7 +223,8 @@ export function createCameraCache(context: ServiceContext): CameraCache {
         void refreshTiles();
       }
     },
-    setRoute(route) {
+    setRoute(nextRoute) {
+      route = nextRoute && { ...nextRoute, setAtMs: platform.device.getTimeMs() };
       const previousKeys = routeKeys;
       routeKeys = route ? getRouteTileKeys(route.polyline) : [];
       uncheckedRouteKeys = new Set(

@@ -1,3 +1,4 @@
+import type { CameraTile } from '../../types/api';
 import { readResponse } from '../api/apiClient';
 import type { ServiceContext } from '../serviceContext';
 import { cameraTileSchema } from './tileSchema';
@@ -22,4 +23,18 @@ export async function downloadTile(
   }
   const tile = cameraTileSchema.parse(await readResponse(call));
   return { tile, etag: response?.headers.get('ETag') ?? null, checkedAtMs };
+}
+
+/** Compares with the previous version of a tile or, when there is none, with `sinceMs`. */
+export function findAddedCameraIds(
+  tile: CameraTile,
+  previousTile: CameraTile | undefined,
+  sinceMs: number,
+): string[] {
+  const previousIds = new Set(previousTile?.cameras.map(({ id }) => id));
+  return tile.cameras
+    .filter(({ id, updated_at }) =>
+      previousTile ? !previousIds.has(id) : Date.parse(updated_at) > sinceMs,
+    )
+    .map(({ id }) => id);
 }

@@ -1,9 +1,10 @@
-import type { Route } from '../../types/api';
+import { getPointAt, type Polyline } from '../../engine/geometry/polyline';
 import type { Coordinates } from '../../types/geo';
 
 const TILE_SIZE_DEG = 0.5;
 /** At least 2 km of longitude up to latitude 70°, which exceeds the longest alert distance. */
 const ALERT_RANGE_DEG = 0.055;
+const ROUTE_SAMPLE_INTERVAL_M = 2000;
 
 /** Returns the name of the tile that contains a position: its south-west corner. */
 export function getTileKey({ lat, lon }: Coordinates): string {
@@ -26,15 +27,11 @@ export function getNeighborhoodTileKeys(position: Coordinates): string[] {
 }
 
 /** Returns the tiles in alert range of a route, in driving order. */
-export function getRouteTileKeys(polyline: Route['polyline']): string[] {
+export function getRouteTileKeys(polyline: Polyline): string[] {
   const keys = new Set<string>();
-  let sample: Coordinates | null = null;
-  for (const [lat, lon] of polyline) {
-    // Sampling avoids nine key computations for each of a long route's vertices.
-    if (!sample || Math.hypot(lat - sample.lat, lon - sample.lon) > ALERT_RANGE_DEG / 2) {
-      sample = { lat, lon };
-      getTileKeysInAlertRange(sample).forEach((key) => keys.add(key));
-    }
+  for (let offsetM = 0; offsetM <= polyline.lengthM; offsetM += ROUTE_SAMPLE_INTERVAL_M) {
+    const point = getPointAt(polyline, offsetM);
+    (point ? getTileKeysInAlertRange(point) : []).forEach((key) => keys.add(key));
   }
   return [...keys];
 }

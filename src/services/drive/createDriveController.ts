@@ -62,6 +62,10 @@ export function createDriveController(
     const { position, courseDeg, speedKmh, limitKmh, isOverspeed, alerts, section } =
       engineState.view;
     const current = stores.drive.getState();
+    // Subscribers compare by reference, and the engine builds new objects for each input.
+    const hasSameAlerts =
+      alerts.length === current.alerts.length &&
+      alerts.every((alert, index) => shallow(alert, current.alerts[index]));
     const next = {
       ...current,
       position,
@@ -69,9 +73,8 @@ export function createDriveController(
       speedKmh,
       limitKmh,
       isOverspeed,
-      // Subscribers compare by reference, and the engine builds a new array for each input.
-      alerts: shallow(alerts, current.alerts) ? current.alerts : alerts,
-      section,
+      alerts: hasSameAlerts ? current.alerts : alerts,
+      section: shallow(section, current.section) ? current.section : section,
     };
     if (!shallow(next, current)) {
       stores.drive.setState(next);

@@ -11,14 +11,13 @@ import { hasDeviated, isMoving } from '../../engine/guidance/routeTracking';
 import type { NearbyEvent } from '../../stores/eventStore';
 import type { Route } from '../../types/api';
 import type { Unsubscribe } from '../../types/common';
-import type { Coordinates } from '../../types/geo';
 import type { Destination, Guidance } from '../../types/navigation';
 import type { AudioQueue } from '../audio/audioQueue';
 import type { CameraCache } from '../cameras/createCameraCache';
 import type { Service, ServiceContext } from '../serviceContext';
 import { createPromptSpeaker } from './createPromptSpeaker';
 import { createRerouter } from './createRerouter';
-import { createGuidanceStorage } from './guidanceStorage';
+import { createGuidanceStorage, type Progress, type TripPlan } from './guidanceStorage';
 import type { PlanningResult } from './routeRequests';
 
 /** Follows the drive store along a route: progress, prompts, rerouting and arrival. */
@@ -30,7 +29,7 @@ export interface GuidanceService extends Service {
 }
 
 interface Trip {
-  destination: Destination;
+  plan: TripPlan;
   alertRoute: AlertRoute;
   state: GuidanceState;
 }
@@ -63,10 +62,10 @@ export function createGuidanceService(
     return rerouter.hasFailed() ? 'off_route' : 'rerouting';
   }
 
-  function publishGuidance({ destination, state }: Trip): void {
+  function publishGuidance({ plan, state }: Trip): void {
     const guidance = {
-      destination,
-      route: state.route.route,
+      destination: plan.destination,
+      route: plan.route,
       status: getStatus(state),
       segmentIndex: state.tracking.segmentIndex,
       ...describeProgress(state.route, state.tracking.offsetM),
@@ -86,17 +85,34 @@ export function createGuidanceService(
       .events.filter((event) => !handledClosureIds.has(event.id) && blocksRoute(event));
   }
 
-  function followRoute(
-    destination: Destination,
-    route: Route,
-    progress?: { position: Coordinates; offsetM: number },
-  ): void {
-    const alertRoute = createAlertRoute(route, progress?.offsetM);
-    const state = createGuidanceState(createGuidanceRoute(route, alertRoute.polyline), progress);
-    trip = { destination, alertRoute, state };
-    cameraCache.setRoute(route);
+  function followRoute(plan: TripPlan, progress: Progress): void {
+    const alertRoute = createAlertRoute(plan.route, progress.offsetM, plan.addedCameraIds);
+    const { polyline } = alertRoute;
+    const state = createGuidanceState(createGuidanceRoute(plan.route, polyline), progress);
+    trip = { plan, alertRoute, state };
+    cameraCache.setRoute({ polyline, onCamerasAdded: addCameras });
     findClosuresAhead();
     publishGuidance(trip);
+  }
+
+  function followNewRoute(destination: Destination, route: Route): void {
+    const plan = { destination, route, addedCameraIds: [] };
+    const progress = { position: route.origin, offsetM: 0 };
+    storage.saveTrip(plan, progress);
+    followRoute(plan, progress);
+  }
+
+  function addCameras(cameraIds: string[]): void {
+    if (trip && cameraIds.length > 0) {
+      const { route, addedCameraIds } = trip.plan;
+      trip.plan = { ...trip.plan, addedCameraIds: [...addedCameraIds, ...cameraIds] };
+      trip.alertRoute = createAlertRoute(
+        route,
+        trip.state.tracking.offsetM,
+        trip.plan.addedCameraIds,
+      );
+      storage.saveTrip(trip.plan, trip.state.tracking);
+    }
   }
 
   function advanceTrip(): void {
@@ -114,9 +130,9 @@ export function createGuidanceService(
     if (state.hasArrived) {
       releaseRoute();
     } else if (hasDeviated(state.tracking)) {
-      rerouter.requestIfDue('deviation', position, trip.destination);
+      rerouter.requestIfDue('deviation', position, trip.plan.destination);
     } else if (closuresAhead.length > 0) {
-      rerouter.requestIfDue('closure', position, trip.destination);
+      rerouter.requestIfDue('closure', position, trip.plan.destination);
     } else if (state.tracking.lateralDistanceM !== null && isMoving(sample)) {
       rerouter.resetAttempts();
     }
@@ -139,8 +155,7 @@ export function createGuidanceService(
       publishGuidance(trip);
       return;
     }
-    storage.saveTrip(trip.destination, result.routes[0]);
-    followRoute(trip.destination, result.routes[0]);
+    followNewRoute(trip.plan.destination, result.routes[0]);
     if (!closures.every(blocksRoute)) {
       speaker.speakText(getTranslations().announcements.closureAvoided);
     }
@@ -158,7 +173,7 @@ export function createGuidanceService(
     async start() {
       const stored = await storage.readTrip();
       if (stored) {
-        followRoute(stored.destination, stored.route, stored.progress);
+        followRoute(stored.plan, stored.progress);
       }
       subscriptions = [
         stores.drive.subscribe((drive, previous) => {
@@ -181,8 +196,7 @@ export function createGuidanceService(
     startGuidance(destination, route) {
       rerouter.resetAttempts();
       handledClosureIds.clear();
-      storage.saveTrip(destination, route);
-      followRoute(destination, route);
+      followNewRoute(destination, route);
       speaker.speakText(route.steps[0]?.spoken_instruction);
       advanceTrip();
     },

@@ -18,6 +18,7 @@ const tripSchema = z.object({
   id: z.string(),
   destination: destinationSchema,
   route: routeSchema.extend({ polyline: z.string() }),
+  addedCameraIds: z.array(z.string()),
 });
 
 const progressSchema = z.object({
@@ -27,15 +28,22 @@ const progressSchema = z.object({
   offsetM: z.number(),
 });
 
-interface Progress {
+export interface TripPlan {
+  destination: Destination;
+  route: Route;
+  /** Cameras that reached the phone after planning, so `route.camera_ids` may lack them. */
+  addedCameraIds: string[];
+}
+
+export interface Progress {
   position: Coordinates;
   offsetM: number;
 }
 
 /** The guidance to resume after a restart. A failed write costs only that, so none rejects. */
 export interface GuidanceStorage {
-  readTrip: () => Promise<{ destination: Destination; route: Route; progress: Progress } | null>;
-  saveTrip: (destination: Destination, route: Route) => void;
+  readTrip: () => Promise<{ plan: TripPlan; progress: Progress } | null>;
+  saveTrip: (plan: TripPlan, progress: Progress) => void;
   /** Writes at most once in `PROGRESS_SAVE_INTERVAL_MS`. */
   saveProgress: (progress: Progress) => void;
   removeTrip: () => void;
@@ -72,15 +80,15 @@ export function createGuidanceStorage({ platform }: ServiceContext): GuidanceSto
       }
       tripId = trip.id;
       const polyline = polylineCodec.decode(trip.route.polyline, POLYLINE_PRECISION);
-      return { destination: trip.destination, route: { ...trip.route, polyline }, progress };
+      return { plan: { ...trip, route: { ...trip.route, polyline } }, progress };
     },
-    saveTrip(destination, route) {
+    saveTrip(plan, progress) {
       tripId = device.createUuid();
-      const polyline = polylineCodec.encode(route.polyline, POLYLINE_PRECISION);
+      const polyline = polylineCodec.encode(plan.route.polyline, POLYLINE_PRECISION);
       storedTrip
-        .writeValue({ id: tripId, destination, route: { ...route, polyline } })
+        .writeValue({ ...plan, id: tripId, route: { ...plan.route, polyline } })
         .catch(() => undefined);
-      writeProgress({ position: route.origin, offsetM: 0 });
+      writeProgress(progress);
     },
     saveProgress(progress) {
       if (Math.abs(device.getTimeMs() - savedAtMs) >= PROGRESS_SAVE_INTERVAL_MS) {
