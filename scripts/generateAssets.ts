@@ -5,6 +5,7 @@ import { dirname } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 
 import { createAppImages } from './assets/appImages';
+import { createCarImages } from './assets/carImages';
 import { createMapImages } from './assets/mapImages';
 import { createSounds } from './assets/sounds';
 
@@ -18,7 +19,8 @@ function writeAsset(path: string, content: Uint8Array): void {
   writeFileSync(path, content);
 }
 
-for (const { name, widthPx, svg } of [...createAppImages(), ...createMapImages()]) {
+const images = [...createAppImages(), ...createCarImages(), ...createMapImages()];
+for (const { name, widthPx, svg } of images) {
   const renderer = new Resvg(svg, {
     fitTo: { mode: 'width', value: widthPx },
     font: { fontFiles: FONT_FILES, loadSystemFonts: false },

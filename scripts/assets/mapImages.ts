@@ -1,7 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import glyphCodePoints from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
-
 import { ALERT_SYMBOLS } from '../../src/theme/alertSymbols';
 import { COLORS } from '../../src/theme/colors';
 import {
@@ -13,7 +11,7 @@ import {
 } from '../../src/theme/imageMetrics';
 import { ALERT_TYPES, EVENT_TYPES } from '../../src/types/alerts';
 import { CURSOR_IDS } from '../../src/types/settings';
-import { embedSource, type ImageFile } from './imageFile';
+import { drawGlyph, embedSource, type ImageFile } from './imageFile';
 
 const { brand, brandFill, brandFillStrong, onFill } = COLORS.light;
 const CENTER = MARKER_SIZE / 2;
@@ -27,17 +25,6 @@ function createImage(name: string, size: number, content: string): ImageFile {
         <feDropShadow dx="0" dy="0.6" stdDeviation="1.3" flood-color="#0a0b14" flood-opacity="0.5"/>
       </filter>${content}</svg>`,
   };
-}
-
-function drawGlyph(
-  glyph: keyof typeof glyphCodePoints,
-  center: number,
-  size: number,
-  color: string,
-): string {
-  // The icon font's em square extends 7/8 above the baseline and 1/8 below it.
-  return `<text x="${center}" y="${center + (size * 3) / 8}" font-family="Material Design Icons"
-    font-size="${size}" text-anchor="middle" fill="${color}">&#${glyphCodePoints[glyph]};</text>`;
 }
 
 function createMarker(name: string, fill: string, content: string): ImageFile {

@@ -5,7 +5,6 @@ import type { Destination } from '../types/navigation';
 import type { MapViewProps } from './mapView';
 
 export type CarIcon =
-  | 'destinations'
   | 'home'
   | 'work'
   | 'recent'

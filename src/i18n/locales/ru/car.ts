@@ -1,3 +1,44 @@
 import type { car as english } from '../en/car';
 
-export const car: typeof english = {};
+export const car: typeof english = {
+  goTo: 'Куда',
+  end: 'Завершить',
+  report: 'Сообщить',
+  mute: 'Выключить звук',
+  unmute: 'Включить звук',
+  dismiss: 'ОК',
+  home: 'Дом',
+  work: 'Работа',
+  noDestinations: 'Адресов пока нет',
+  noDestinationsHint: 'Здесь появятся дом, работа и недавние адреса.',
+  planning: 'Строим маршрут…',
+  planningErrors: {
+    offline: 'Для маршрута нужен интернет',
+    no_position: 'Ждём сигнал GPS',
+    no_map: 'Маршруты пока недоступны',
+    outside_map: 'За пределами карты',
+    no_route: 'Маршрут не найден',
+    server_error: 'Не удалось построить маршрут',
+  },
+  guidanceStatuses: {
+    rerouting: 'Перестраиваем маршрут…',
+    off_route: 'Вы съехали с маршрута',
+    arrived: 'Вы приехали',
+  },
+  reportTitle: 'Что на дороге?',
+  reportResults: {
+    queued: 'Спасибо за сообщение',
+    moving: 'Сначала остановитесь',
+    signed_out: 'Для сообщений нужен аккаунт',
+    no_position: 'Ждём сигнал GPS',
+    too_far_to_report: 'Не удалось сообщить',
+    queue_full: 'Для сообщений нужен интернет',
+  },
+  movingHint: 'Сообщить можно на остановке или в режиме пассажира.',
+  noLocation: 'Нет доступа к геопозиции',
+  noLocationHint: 'Скорость и предупреждения недоступны.',
+  averageSection: 'Контроль средней скорости',
+  formatAverage: (speed) => `Средняя ${speed}`,
+  formatRemaining: (distance) => `ещё ${distance}`,
+  formatLimit: (limitKmh) => `лимит ${limitKmh}`,
+};
