@@ -9,6 +9,7 @@ export function createSimulatedDevice(clock: SimulatedClock): Device {
     getTimeMs: () => clock.getTimeMs(),
     createUuid: () => crypto.randomUUID(),
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+    getRegionCode: () => new Intl.Locale(navigator.language).maximize().region ?? null,
     isInForeground: () => !simulatorStore.getState().isInBackground,
     // On a phone, a change of permission also ends with the app's return to the screen.
     subscribeToForeground: (listener) =>

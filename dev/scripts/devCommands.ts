@@ -1,27 +1,29 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
-import { SetupError, startSubprocess, type Subprocess } from './subprocess';
+import { SetupError, startSubprocess, type OutputOptions, type Subprocess } from './subprocess';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 
 type Environment = Record<string, string | undefined>;
 
 /** Returns a function that starts a command of `roadcue_dev` with `environment` added. */
 export function createServerCommandStarter(
   environment: Environment,
-): (...args: string[]) => Subprocess {
+): (args: string[], options?: OutputOptions) => Subprocess {
   const python = findServerPython();
-  return (...args) =>
+  return (args, options) =>
     startSubprocess(python, ['-m', 'roadcue_dev', ...args], {
+      ...options,
       cwd: path.join(DEV_DIRECTORY, 'server'),
       env: { ...process.env, ...environment },
     });
 }
 
-export function startExpoCommand(...args: string[]): Subprocess {
+export function startExpoCommand(args: string[], options?: OutputOptions): Subprocess {
   return startSubprocess(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    ...options,
     cwd: DEV_DIRECTORY,
     // The dev entry needs no Expo account, and no check of versions against Expo's servers.
     env: { ...process.env, EXPO_OFFLINE: '1' },

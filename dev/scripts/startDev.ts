@@ -26,14 +26,14 @@ async function startDev(): Promise<void> {
     DEV_MAP_FILE: mapFile ? path.resolve(callerDirectory, mapFile) : undefined,
   });
   await Promise.all([API_PORT, APP_PORT].map(assertPortIsFree));
-  await startServerCommand('prepare').completion;
+  await startServerCommand(['prepare']).completion;
 
-  const api = startServerCommand('serve-api', String(API_PORT));
+  const api = startServerCommand(['serve-api', String(API_PORT)]);
   await waitUntilServing(`${API_URL}/health`, api);
   await seedEvents(new DevServerClient(API_URL));
   console.log(`\nAPI: ${API_URL}\nApp: http://localhost:${APP_PORT}\n`);
 
-  const bundler = startExpoCommand('start', '--web', '--port', String(APP_PORT));
+  const bundler = startExpoCommand(['start', '--web', '--port', String(APP_PORT)]);
   await Promise.race([api.completion, bundler.completion]);
 }
 

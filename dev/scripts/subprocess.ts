@@ -16,13 +16,19 @@ export interface Subprocess {
   stop: () => Promise<void>;
 }
 
+export interface OutputOptions {
+  /** Discards standard output. Errors are still printed. */
+  isQuiet?: boolean;
+}
+
 /** Starts a process that shares this one's output and does not outlive it. */
 export function startSubprocess(
   command: string,
   args: string[],
-  options: SpawnOptions,
+  { isQuiet, ...options }: SpawnOptions & OutputOptions,
 ): Subprocess {
-  const child = spawn(command, args, { stdio: ['ignore', 'inherit', 'inherit'], ...options });
+  const stdout = isQuiet ? 'ignore' : 'inherit';
+  const child = spawn(command, args, { ...options, stdio: ['ignore', stdout, 'inherit'] });
   process.once('exit', () => child.kill());
   const completion = once(child, 'exit').then(([exitCode, signal]) => {
     if (exitCode !== 0 && !child.killed) {

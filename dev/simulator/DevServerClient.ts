@@ -32,17 +32,17 @@ export function createFakeGoogleToken(email: string): string {
 export class DevServerClient {
   readonly api: ApiClient;
 
-  constructor(private readonly apiUrl: string) {
+  constructor(readonly apiUrl: string) {
     this.api = createClient<paths>({ baseUrl: apiUrl });
   }
 
-  fetchLoadedMap(): Promise<LoadedMap> {
-    return this.fetchJson('/dev/map');
+  async fetchLoadedMap(): Promise<LoadedMap> {
+    return (await this.sendRequest('GET', '/dev/map')).json();
   }
 
   /** Newest first. */
-  fetchMails(): Promise<Mail[]> {
-    return this.fetchJson('/dev/mails');
+  async fetchMails(): Promise<Mail[]> {
+    return (await this.sendRequest('GET', '/dev/mails')).json();
   }
 
   async fetchCameras(position: Coordinates): Promise<Camera[]> {
@@ -97,11 +97,15 @@ export class DevServerClient {
     return (await readResponse(call)).event;
   }
 
-  private async fetchJson<Body>(path: string): Promise<Body> {
-    const response = await fetch(this.apiUrl + path);
+  async removeAllEvents(): Promise<void> {
+    await this.sendRequest('DELETE', '/dev/events');
+  }
+
+  private async sendRequest(method: string, path: string): Promise<Response> {
+    const response = await fetch(this.apiUrl + path, { method });
     if (!response.ok) {
-      throw new Error(`GET ${path} answered with status ${response.status}`);
+      throw new Error(`${method} ${path} answered with status ${response.status}`);
     }
-    return response.json();
+    return response;
   }
 }

@@ -2,8 +2,12 @@
 
 from fastapi import APIRouter, Request, Response
 from pydantic import BaseModel
+from sqlalchemy import select
 
-from roadcue.dependencies import RequestSession
+from roadcue.dependencies import RequestSession, RequestTime
+from roadcue.events.models import Event
+from roadcue.events.moderation import remove_event
+from roadcue.events.queries import is_active_at
 from roadcue.geo import Position
 from roadcue_dev.basemap.queries import find_main_road_positions, render_tile
 from roadcue_dev.mail_sink import Mail, MailSink
@@ -35,3 +39,9 @@ async def get_tile(zoom: int, x: int, y: int, session: RequestSession) -> Respon
 async def list_mails(request: Request) -> list[Mail]:
     mail_sink: MailSink = request.app.state.mail_sink
     return list(mail_sink.mails)
+
+
+@router.delete("/events", status_code=204)
+async def remove_all_events(session: RequestSession, now: RequestTime) -> None:
+    for event_id in await session.scalars(select(Event.id).where(is_active_at(now))):
+        await remove_event(session, event_id, now)

@@ -1,0 +1,63 @@
+import { randomBytes } from 'node:crypto';
+
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createServerCommandStarter } from '../../dev/scripts/devCommands';
+import { waitUntilServing } from '../../dev/scripts/subprocess';
+import { DevServerClient } from '../../dev/simulator/DevServerClient';
+import { Driver, type DriverOptions } from './Driver';
+import { findFreePort } from './ports';
+
+const SERVER_SETUP_TIMEOUT_MS = 180_000;
+
+interface TestFixtures {
+  /** The real server on the demo town. Each test starts without events. */
+  server: DevServerClient;
+  /** Opens the app on a phone of its own. */
+  openDriver: (options?: DriverOptions) => Promise<Driver>;
+}
+
+export const test = baseTest.extend<TestFixtures, { apiUrl: string }>({
+  apiUrl: [
+    async ({}, provide) => {
+      const startServerCommand = createServerCommandStarter({
+        DEV_DATABASE_NAME: `roadcue_e2e_${randomBytes(6).toString('hex')}`,
+        DEV_MAP_FILE: undefined,
+      });
+      try {
+        await startServerCommand(['prepare'], { isQuiet: true }).completion;
+        const port = await findFreePort();
+        const api = startServerCommand(['serve-api', port]);
+        await waitUntilServing(`http://127.0.0.1:${port}/health`, api);
+        await provide(`http://127.0.0.1:${port}`);
+        await api.stop();
+      } finally {
+        await startServerCommand(['drop']).completion;
+      }
+    },
+    { scope: 'worker', timeout: SERVER_SETUP_TIMEOUT_MS },
+  ],
+
+  server: async ({ apiUrl }, provide) => {
+    const server = new DevServerClient(apiUrl);
+    await server.removeAllEvents();
+    await provide(server);
+  },
+
+  openDriver: async ({ browser, server }, provide) => {
+    const drivers: Driver[] = [];
+    await provide(async (options = {}) => {
+      const driver = await Driver.create(browser, server, options);
+      drivers.push(driver);
+      await driver.openApp(options.path);
+      return driver;
+    });
+    await Promise.all(drivers.map(({ page }) => page.context().close()));
+    expect(
+      drivers.flatMap(({ pageErrors }) => pageErrors),
+      'uncaught errors',
+    ).toEqual([]);
+  },
+});
+
+export { expect };
