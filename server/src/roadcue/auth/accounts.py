@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roadcue.auth.ports import GoogleIdentity
-from roadcue.events.locks import acquire_transaction_lock
+from roadcue.database import acquire_transaction_lock
 from roadcue.users.models import Account
 
 

@@ -85,9 +85,11 @@ LockedAccount = Annotated[Account, Depends(get_locked_account)]
 
 
 async def get_writing_account(
-    account: LockedAccount, session: RequestSession, now: RequestTime
+    account: LockedAccount, secret: Secret, session: RequestSession, now: RequestTime
 ) -> Account:
-    await consume_rate_limit(session, WRITES_PER_ACCOUNT, str(account.id), now)
+    await consume_rate_limit(
+        session, WRITES_PER_ACCOUNT, compute_digest(secret, str(account.id)), now
+    )
     return account
 
 

@@ -26,19 +26,23 @@ def create_unauthenticated_error() -> ApiError:
     )
 
 
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), JWT_ALGORITHM)
+
+
 async def issue_token(
     session: AsyncSession, secret: SecretStr, account: Account, now: datetime
 ) -> str:
     login_session = LoginSession(user_id=account.id, expires_at=now + SESSION_IDLE_TIMEOUT)
     session.add(login_session)
     await session.flush()
-    return jwt.encode({"jti": str(login_session.id)}, secret.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode({"jti": str(login_session.id)}, load_signing_key(secret), JWT_ALGORITHM)
 
 
 def decode_session_id(secret: SecretStr, token: str) -> UUID:
     try:
         claims = jwt.decode(
-            token, secret.get_secret_value(), [JWT_ALGORITHM], options={"require": ["jti"]}
+            token, load_signing_key(secret), [JWT_ALGORITHM], options={"require": ["jti"]}
         )
     except jwt.InvalidTokenError:
         raise create_unauthenticated_error() from None

@@ -6,18 +6,14 @@ then event rows by ascending id.
 
 import math
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from roadcue.database import acquire_transaction_lock
 from roadcue.events.enums import EventType
 from roadcue.events.rules import DUPLICATE_RADIUS_M
 from roadcue.geo import METERS_PER_DEGREE
 
 LATITUDE_BAND_M = 1000
-
-
-async def acquire_transaction_lock(session: AsyncSession, name: str) -> None:
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 async def lock_duplicate_area(session: AsyncSession, event_type: EventType, lat: float) -> None:

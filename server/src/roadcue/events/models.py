@@ -46,7 +46,7 @@ class Event(Base):
     lat: Mapped[float]
     lon: Mapped[float]
     location: Mapped[WKBElement] = mapped_column(
-        Geography("POINT", spatial_index=False),
+        Geography("POINT", srid=4326, spatial_index=False),
         Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
         deferred=True,
     )
