@@ -6,9 +6,8 @@ from typing import Annotated
 import typer
 from rich.progress import BarColumn, Progress, TextColumn, TimeElapsedColumn
 
-from roadcue.command_runner import load_settings, run_command
+from roadcue.command_runner import load_settings, run_in_transaction
 from roadcue.config import StorageSettings
-from roadcue.database import open_transaction
 from roadcue.maps.importer import import_map
 
 commands = typer.Typer()
@@ -19,12 +18,7 @@ def import_map_file(
     osm_path: Annotated[Path, typer.Argument(metavar="FILE.osm.pbf", exists=True, dir_okay=False)],
 ) -> None:
     """Replace the roads, places and routing graph with those of an OpenStreetMap extract."""
-    settings = load_settings(StorageSettings)
-
-    async def run_import(progress: Progress) -> None:
-        async with open_transaction(settings.database_url) as session:
-            await import_map(session, osm_path, settings.data_directory, progress)
-
+    data_directory = load_settings(StorageSettings).data_directory
     with Progress(TextColumn("{task.description}"), BarColumn(), TimeElapsedColumn()) as progress:
-        run_command(run_import(progress))
+        run_in_transaction(lambda session: import_map(session, osm_path, data_directory, progress))
     typer.echo(f"Imported {osm_path.name}. Running servers now use it.")

@@ -20,13 +20,17 @@ from roadcue.maps.models import ImportedMap
 from roadcue.places.importer import import_places
 from roadcue.roads.importer import import_roads
 
+PUBLIC_ROAD_TYPES = (
+    *("motorway", "trunk", "primary", "secondary", "tertiary"),
+    *("unclassified", "residential"),
+)
+
 
 async def import_map(
     session: AsyncSession, osm_path: Path, data_directory: Path, progress: Progress
 ) -> None:
     """Replace the graph, places and roads. Servers see none of it until the caller commits."""
-    if not await session.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext("maps")))):
-        raise CommandError("Another map import is running.")
+    await lock_map(session)
     validate_osm_file(osm_path)
 
     await session.execute(delete(ImportedMap))
@@ -46,18 +50,26 @@ async def import_map(
     progress.advance(task_id)
 
 
+async def lock_map(session: AsyncSession) -> None:
+    if not await session.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext("maps")))):
+        raise CommandError("Another map import is running.")
+
+
 def validate_osm_file(osm_path: Path) -> None:
     if osm_path.suffix != ".pbf":
         raise CommandError(
             f"{osm_path} is not a .pbf file; convert it with `osmium cat FILE -o map.osm.pbf`."
         )
-    ways = osmium.FileProcessor(osm_path, osmium.osm.WAY)
+    road_filter = osmium.filter.TagFilter(*(("highway", value) for value in PUBLIC_ROAD_TYPES))
+    roads = osmium.FileProcessor(osm_path, osmium.osm.WAY).with_filter(road_filter)
     try:
-        road_count = sum(1 for _ in ways.with_filter(osmium.filter.KeyFilter("highway")))
+        road_ids = [road.id for road in roads]
     except RuntimeError as error:
         raise CommandError(f"{osm_path} is not a complete OSM PBF file: {error}") from error
-    if road_count == 0:
-        raise CommandError(f"{osm_path} contains no roads.")
+    if not road_ids:
+        raise CommandError(f"{osm_path} contains no roads for cars.")
+    if road_ids != sorted(road_ids):
+        raise CommandError(f"{osm_path} is unsorted; run `osmium sort FILE -o map.osm.pbf`.")
 
 
 @contextmanager

@@ -30,7 +30,9 @@ class IndexedPlace(Base):
 class House(Base):
     __tablename__ = "houses"
 
-    street_id: Mapped[int] = mapped_column(ForeignKey(IndexedPlace.id), primary_key=True)
+    street_id: Mapped[int] = mapped_column(
+        ForeignKey(IndexedPlace.id, ondelete="CASCADE"), primary_key=True
+    )
     # For the label "29 к2", `number` is "29" and `suffix` is "k2".
     number: Mapped[str] = mapped_column(primary_key=True)
     house_index: Mapped[int] = mapped_column(primary_key=True)

@@ -2,15 +2,15 @@
 
 import json
 import queue
-import threading
-from collections.abc import Callable
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import lru_cache
 from pathlib import Path
 from tempfile import NamedTemporaryFile
 from typing import Any, NamedTuple
 
 import orjson
-from cachetools import LRUCache, cachedmethod
 from valhalla import Actor
 
 from roadcue.geo import Position, get_angle_difference_deg
@@ -21,11 +21,7 @@ MAX_CLOSED_DIRECTION_COUNT = 2_000
 MAX_ENDPOINT_DISTANCE_M = 2_000
 MAX_SNAP_DISTANCE_M = 30
 MAX_HEADING_DIFFERENCE_DEG = 45
-ON_ROAD_TOLERANCE_M = 0.5
-AMBIGUOUS_COST_RATIO = 1.3
-# A point beside a main road is often closer to a driveway or a side street than to that road.
-DISTANCE_FACTOR_BY_ROAD_CLASS = {"service_other": 8, "residential": 2, "unclassified": 2}
-SNAP_CACHE_SIZE = 50_000
+SNAP_CACHE_SIZE = 20_000
 
 type ValhallaJson = dict[str, Any]
 
@@ -46,6 +42,7 @@ class RoadPoint:
     heading_deg: float
     distance_m: float
     road_class: str
+    is_ramp: bool
 
 
 class RoutingGraph:
@@ -63,17 +60,17 @@ class RoutingGraph:
             config_file.flush()
             for _ in range(actor_count):
                 self._idle_actors.put(Actor(config_file.name))
-        self._snap_cache: LRUCache[DirectedPoint, list[RoadPoint]] = LRUCache(SNAP_CACHE_SIZE)
-        self._snap_cache_lock = threading.Lock()
+        # Cameras and events recur in many routes, and the graph never changes.
+        self.get_cached_road_points = lru_cache(SNAP_CACHE_SIZE)(self.find_road_points)
 
     def find_trips(self, request: ValhallaJson) -> list[ValhallaJson]:
         """Return the best trip and its alternatives, or raise `ValhallaError`."""
-        response = self._call_actor(Actor.route, request)
+        with self._borrow_actor() as actor:
+            response = orjson.loads(actor.route(json.dumps({"costing": "auto", **request})))
         return [route["trip"] for route in (response, *response.get("alternates", ()))]
 
     def is_near_road(self, position: Position) -> bool:
-        [result] = self._call_actor(Actor.locate, {"locations": [position.model_dump()]})
-        return bool(result["edges"])
+        return bool(self._locate_edges(position.model_dump()))
 
     def find_road_points(self, point: DirectedPoint) -> list[RoadPoint]:
         """Return the nearby roads whose traffic runs in the direction of `point`."""
@@ -85,7 +82,6 @@ class RoutingGraph:
             "minimum_reachability": 0,
             "node_snap_tolerance": 0,
         }
-        [result] = self._call_actor(Actor.locate, {"locations": [location], "verbose": True})
         return [
             RoadPoint(
                 edge["correlated_lat"],
@@ -93,23 +89,23 @@ class RoutingGraph:
                 edge["heading"],
                 edge["distance"],
                 edge["edge"]["classification"]["classification"],
+                edge["edge"]["classification"]["link"],
             )
-            for edge in result["edges"] or ()
+            for edge in self._locate_edges(location)
             if is_heading_compatible(point.heading_deg, edge["heading"])
         ]
 
-    @cachedmethod(lambda self: self._snap_cache, lock=lambda self: self._snap_cache_lock)
-    def snap_point(self, point: DirectedPoint) -> list[RoadPoint]:
-        """Return the road that a camera or event belongs to, or each road that fits equally."""
-        road_points = self.find_road_points(point)
-        min_cost_m = min(map(get_snap_cost_m, road_points), default=0)
-        max_cost_m = min_cost_m * AMBIGUOUS_COST_RATIO + ON_ROAD_TOLERANCE_M
-        return [item for item in road_points if get_snap_cost_m(item) <= max_cost_m]
+    def _locate_edges(self, location: ValhallaJson) -> list[ValhallaJson]:
+        request = {"costing": "auto", "locations": [location], "verbose": True}
+        with self._borrow_actor() as actor:
+            [result] = orjson.loads(actor.locate(json.dumps(request)))
+        return result["edges"] or []
 
-    def _call_actor(self, action: Callable[[Actor, str], str], request: ValhallaJson) -> Any:  # noqa: ANN401 (Valhalla's JSON is untyped)
+    @contextmanager
+    def _borrow_actor(self) -> Iterator[Actor]:
         actor = self._idle_actors.get()
         try:
-            return orjson.loads(action(actor, json.dumps({"costing": "auto", **request})))
+            yield actor
         finally:
             self._idle_actors.put(actor)
 
@@ -119,7 +115,3 @@ def is_heading_compatible(heading_deg: float | None, road_heading_deg: float) ->
         heading_deg is None
         or get_angle_difference_deg(heading_deg, road_heading_deg) <= MAX_HEADING_DIFFERENCE_DEG
     )
-
-
-def get_snap_cost_m(road_point: RoadPoint) -> float:
-    return road_point.distance_m * DISTANCE_FACTOR_BY_ROAD_CLASS.get(road_point.road_class, 1)

@@ -14,6 +14,7 @@ from roadcue.routing.graph import RoutingGraph
 
 ROUTING_THREAD_COUNT = 2
 MAX_CONCURRENT_REQUEST_COUNT = 32
+MAX_LOAD_WAIT_S = 5
 
 
 class GraphRunner:
@@ -23,7 +24,7 @@ class GraphRunner:
         self._session_factory = session_factory
         self._cache_directory = cache_directory
         self._executor = ThreadPoolExecutor(ROUTING_THREAD_COUNT, thread_name_prefix="routing")
-        self._load_lock = asyncio.Lock()
+        self._load_task: asyncio.Task[None] | None = None
         self._map_id: uuid.UUID | None = None
         self._graph: RoutingGraph | None = None
         self._request_count = 0
@@ -32,12 +33,7 @@ class GraphRunner:
     def admit_request(self) -> Iterator[None]:
         """Count a request as in progress, or refuse it at once when too many are."""
         if self._request_count >= MAX_CONCURRENT_REQUEST_COUNT:
-            raise ApiError(
-                503,
-                ErrorCode.SERVICE_UNAVAILABLE,
-                f"{MAX_CONCURRENT_REQUEST_COUNT} route requests are already in progress",
-                {"Retry-After": "1"},
-            )
+            raise create_busy_error(f"{MAX_CONCURRENT_REQUEST_COUNT} routes are being planned")
         self._request_count += 1
         try:
             yield
@@ -45,19 +41,24 @@ class GraphRunner:
             self._request_count -= 1
 
     async def get_graph(self, map_id: uuid.UUID) -> RoutingGraph:
-        """Return the graph of `map_id`, or the previous graph while another request loads it."""
-        if self._graph is not None and self._load_lock.locked():
+        """Return the graph of `map_id`, or the previous graph while that one is slow to load."""
+        if self._graph is not None and self._map_id == map_id:
             return self._graph
-        async with self._load_lock:
-            if self._graph is None or self._map_id != map_id:
-                async with lock_cached_graph(
-                    self._session_factory, map_id, self._cache_directory
-                ) as archive_path:
-                    self._graph = await self.run_in_thread(
-                        RoutingGraph, archive_path, ROUTING_THREAD_COUNT
-                    )
-                self._map_id = map_id
-            return self._graph
+        # Loading is a task of its own, since a large graph takes longer than a request may.
+        if self._load_task is None or self._load_task.done():
+            self._load_task = asyncio.create_task(self._load_graph(map_id))
+        load_task = self._load_task
+        await asyncio.wait([load_task], timeout=MAX_LOAD_WAIT_S)
+        if load_task.done():
+            load_task.result()
+        if self._graph is None:
+            raise create_busy_error("The routing graph is loading")
+        return self._graph
+
+    async def _load_graph(self, map_id: uuid.UUID) -> None:
+        async with lock_cached_graph(self._session_factory, map_id, self._cache_directory) as path:
+            self._graph = await asyncio.to_thread(RoutingGraph, path, ROUTING_THREAD_COUNT)
+        self._map_id = map_id
 
     async def run_in_thread[*ArgumentsT, ResultT](
         self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT
@@ -65,5 +66,12 @@ class GraphRunner:
         loop = asyncio.get_running_loop()
         return await loop.run_in_executor(self._executor, function, *arguments)
 
-    def close(self) -> None:
+    async def aclose(self) -> None:
+        if self._load_task is not None:
+            self._load_task.cancel()
+            await asyncio.wait([self._load_task])
         self._executor.shutdown(cancel_futures=True)
+
+
+def create_busy_error(message: str) -> ApiError:
+    return ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message, {"Retry-After": "1"})

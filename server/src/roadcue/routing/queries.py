@@ -30,9 +30,9 @@ async def list_confirmed_closures(
     """Return the closures that a route or its detours can meet, nearest to the origin first."""
     origin, destination = route_request.origin, route_request.destination
     endpoints = shapely.MultiPoint([(origin.lon, origin.lat), (destination.lon, destination.lat)])
-    span_m = get_distance_m(origin.lat, origin.lon, destination.lat, destination.lon)
+    radius_m = MIN_DETOUR_RADIUS_M + route_request.span_m
     closures = await find_active_events_near(
-        session, endpoints, MIN_DETOUR_RADIUS_M + span_m, now, event_type=EventType.CLOSURE
+        session, endpoints, radius_m, now, event_type=EventType.CLOSURE
     )
     points = [
         point
@@ -48,7 +48,8 @@ def create_corridor(lines: Sequence[RouteLine]) -> BaseGeometry:
     geometry = shapely.MultiLineString([line.geometry for line in lines])
     tolerance_deg = CORRIDOR_TOLERANCE_M / METERS_PER_DEGREE
     simplified = geometry.simplify(tolerance_deg, preserve_topology=False)
-    return simplified.segmentize(MAX_CORRIDOR_SEGMENT_DEG)
+    # A route of zero length is an invalid line, which becomes a point.
+    return shapely.make_valid(simplified).segmentize(MAX_CORRIDOR_SEGMENT_DEG)
 
 
 async def list_camera_targets(session: AsyncSession, corridor: BaseGeometry) -> list[Target]:

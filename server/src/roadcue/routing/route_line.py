@@ -1,6 +1,6 @@
 """Matching of cameras and events to the carriageway and direction that a route drives."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from typing import NamedTuple
 
 import numpy as np
@@ -11,11 +11,11 @@ from valhalla.midgard.utils import decode_polyline
 from roadcue.geo import METERS_PER_DEGREE
 from roadcue.routing.graph import (
     MAX_SNAP_DISTANCE_M,
-    ON_ROAD_TOLERANCE_M,
     DirectedPoint,
-    RoutingGraph,
+    RoadPoint,
     is_heading_compatible,
 )
+from roadcue.routing.snapping import ON_ROAD_TOLERANCE_M
 
 
 class Target(NamedTuple):
@@ -45,7 +45,9 @@ class RouteLine:
         segments = shapely.linestrings(np.stack([self._vertices[:-1], self._vertices[1:]], axis=1))
         self._segment_tree = shapely.STRtree(np.asarray(segments))
 
-    def locate_targets(self, graph: RoutingGraph, targets: Sequence[Target]) -> dict[str, int]:
+    def locate_targets(
+        self, targets: Sequence[Target], snap_point: Callable[[DirectedPoint], list[RoadPoint]]
+    ) -> dict[str, int]:
         """Map the id of each target on the route to its distance along it, in driving order."""
         passes = self._find_passes(targets, MAX_SNAP_DISTANCE_M)
         on_road_passes = [item for item in passes if item.lateral_distance_m <= ON_ROAD_TOLERANCE_M]
@@ -56,7 +58,7 @@ class RouteLine:
         snapped_targets = [
             Target(target_id, DirectedPoint(road_point.lat, road_point.lon, point.heading_deg))
             for target_id, point in roadside_targets
-            for road_point in graph.snap_point(point)
+            for road_point in snap_point(point)
         ]
         on_road_passes += self._find_passes(snapped_targets, ON_ROAD_TOLERANCE_M)
 

@@ -1,7 +1,7 @@
 """The route planning endpoint."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, closing
+from contextlib import aclosing, asynccontextmanager
 
 from fastapi import APIRouter, FastAPI, Request
 
@@ -14,7 +14,7 @@ from roadcue.routing.service import plan_routes
 @asynccontextmanager
 async def manage_graph_runner(app: FastAPI) -> AsyncIterator[None]:
     cache_directory = app.state.settings.data_directory / "graphs"
-    with closing(GraphRunner(app.state.session_factory, cache_directory)) as runner:
+    async with aclosing(GraphRunner(app.state.session_factory, cache_directory)) as runner:
         app.state.graph_runner = runner
         yield
 

@@ -5,7 +5,7 @@ from typing import Literal
 
 from pydantic import BaseModel, Field
 
-from roadcue.geo import Heading, Position
+from roadcue.geo import Heading, Position, get_distance_m
 
 type Language = Literal["en", "ru"]
 
@@ -37,6 +37,12 @@ class RouteRequest(BaseModel):
     destination: Position
     heading_deg: Heading | None = Field(None, description="The car's course at the origin.")
     language: Language = "en"
+
+    @property
+    def span_m(self) -> float:
+        """The straight-line distance from the origin to the destination."""
+        origin, destination = self.origin, self.destination
+        return get_distance_m(origin.lat, origin.lon, destination.lat, destination.lon)
 
 
 class Lane(BaseModel):

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import partial
 
 from roadcue.database import SessionFactory
 from roadcue.maps.service import require_map_id
@@ -15,8 +16,11 @@ from roadcue.routing.queries import (
 )
 from roadcue.routing.route_line import RouteLine, Target
 from roadcue.routing.schemas import Route, RouteRequest
+from roadcue.routing.snapping import snap_camera, snap_event
 from roadcue.routing.steps import create_step
 from roadcue.routing.trips import search_trips
+
+SHORT_TRIP_SPAN_M = 3_000
 
 
 async def plan_routes(
@@ -44,6 +48,13 @@ async def plan_routes(
 def search_lines(
     graph: RoutingGraph, route_request: RouteRequest, closures: Sequence[DirectedPoint]
 ) -> tuple[list[ValhallaJson], list[RouteLine]]:
+    # Valhalla closes a whole road between two junctions, even for a trip that starts and ends on
+    # it before the closure. A short trip therefore gets closures only once it is seen to meet one.
+    if closures and route_request.span_m < SHORT_TRIP_SPAN_M:
+        trips, lines = search_lines(graph, route_request, closures=())
+        targets = [Target("closure", closure) for closure in closures]
+        if not any(line.locate_targets(targets, partial(snap_event, graph)) for line in lines):
+            return trips, lines
     trips = search_trips(graph, route_request, closures)
     return trips, [RouteLine(trip["legs"][0]["shape"]) for trip in trips]
 
@@ -56,7 +67,7 @@ def create_route(
     cameras: Sequence[Target],
     events: Sequence[Target],
 ) -> Route:
-    camera_distances_by_id = line.locate_targets(graph, cameras)
+    camera_distances_by_id = line.locate_targets(cameras, partial(snap_camera, graph))
     return Route(
         origin=route_request.origin,
         destination=route_request.destination,
@@ -65,6 +76,6 @@ def create_route(
         duration_s=round(trip["summary"]["time"]),
         camera_ids=list(camera_distances_by_id),
         camera_distances_m=list(camera_distances_by_id.values()),
-        event_ids=list(line.locate_targets(graph, events)),
+        event_ids=list(line.locate_targets(events, partial(snap_event, graph))),
         steps=[create_step(maneuver) for maneuver in trip["legs"][0]["maneuvers"]],
     )

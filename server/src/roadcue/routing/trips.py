@@ -16,6 +16,7 @@ from roadcue.routing.graph import (
     ValhallaJson,
 )
 from roadcue.routing.schemas import RouteRequest
+from roadcue.routing.snapping import snap_event
 
 MAX_ALTERNATIVE_COUNT = 2
 LOCALE_BY_LANGUAGE = {"en": "en-US", "ru": "ru-RU"}
@@ -31,11 +32,13 @@ def search_trips(
     graph: RoutingGraph, route_request: RouteRequest, closures: Sequence[DirectedPoint]
 ) -> list[ValhallaJson]:
     """Return the best trips around `closures`, which are ordered by priority."""
-    closed_points = [point for closure in closures for point in graph.snap_point(closure)]
+    closed_points = [point for closure in closures for point in snap_event(graph, closure)]
     request = {
         "locations": [locate_origin(graph, route_request), route_request.destination.model_dump()],
         "exclude_locations": [
-            create_directed_location(point) for point in closed_points[:MAX_CLOSED_DIRECTION_COUNT]
+            # Valhalla otherwise also closes the nearest well-connected road, however far away.
+            create_directed_location(point) | {"minimum_reachability": 0}
+            for point in closed_points[:MAX_CLOSED_DIRECTION_COUNT]
         ],
         "alternates": MAX_ALTERNATIVE_COUNT,
         "language": LOCALE_BY_LANGUAGE[route_request.language],
@@ -67,6 +70,8 @@ def create_directed_location(road_point: RoadPoint) -> ValhallaJson:
         "lon": road_point.lon,
         "heading": round(road_point.heading_deg),
         "heading_tolerance": MAX_HEADING_DIFFERENCE_DEG,
+        # Without a radius, a road that crosses above or below can be the only one considered.
+        "radius": 1,
         "node_snap_tolerance": 0,
     }
 

@@ -39,7 +39,12 @@ def upgrade() -> None:
     op.create_index(None, "places", ["search_vector"], postgresql_using="gin")
     op.create_table(
         "houses",
-        sa.Column("street_id", sa.Integer, sa.ForeignKey("places.id"), primary_key=True),
+        sa.Column(
+            "street_id",
+            sa.Integer,
+            sa.ForeignKey("places.id", ondelete="CASCADE"),
+            primary_key=True,
+        ),
         sa.Column("number", sa.Text, primary_key=True),
         sa.Column("house_index", sa.Integer, primary_key=True),
         sa.Column("suffix", sa.Text, nullable=False),
