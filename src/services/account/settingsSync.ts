@@ -18,31 +18,53 @@ const syncedSettingsSchema = settingsSchema.pick({
   enabledTypes: true,
   cursorId: true,
 });
-const SYNCED_KEYS = syncedSettingsSchema.keyof().options;
+const syncedKeySchema = syncedSettingsSchema.keyof();
 
-/** The phone's settings at the last synchronization. A field that differs is an unsent edit. */
-const baselineSchema = z.object({ userId: z.string(), settings: syncedSettingsSchema });
+/** The fields that `userId` has changed on this phone and that the server has not acknowledged. */
+const editsSchema = z.object({ userId: z.string(), keys: z.array(syncedKeySchema) });
 
 type SyncedSettings = z.infer<typeof syncedSettingsSchema>;
-type Baseline = z.infer<typeof baselineSchema>;
+type SyncedKey = keyof SyncedSettings;
 
-/** Merges the phone's settings with the account's, field by field. The phone's edits win. */
+/**
+ * Merges the phone's settings with the account's, field by field: an unsent edit wins, and
+ * otherwise the account does. A sign-in starts without edits.
+ */
 export function createSettingsSync(context: ServiceContext, session: Session): Service {
   const { api, platform, stores } = context;
-  const storedBaseline = createStoredValue(platform.storage, 'settings-sync:v1', baselineSchema);
+  const storedEdits = createStoredValue(platform.storage, 'settings-edits:v1', editsSchema);
   const task = createSyncTask(context, synchronizeSettings);
-  let baseline: Baseline | null = null;
+  let editedKeys: SyncedKey[] = [];
+  let isApplyingRemote = false;
   let subscriptions: Unsubscribe[] = [];
 
-  function getLocalSettings(): SyncedSettings {
-    return syncedSettingsSchema.parse(stores.settings.getState());
-  }
-
-  function setBaseline(newBaseline: Baseline | null): void {
-    baseline = newBaseline;
-    const write = baseline ? storedBaseline.writeValue(baseline) : storedBaseline.removeValue();
+  function setEditedKeys(keys: SyncedKey[]): void {
+    editedKeys = keys;
+    const userId = stores.session.getState().user?.id;
+    const write =
+      userId && keys.length > 0
+        ? storedEdits.writeValue({ userId, keys })
+        : storedEdits.removeValue();
     // The settings service reports full storage. The copy in memory serves until the app closes.
     write.catch(() => undefined);
+  }
+
+  function recordEdits(settings: SyncedSettings, previous: SyncedSettings): void {
+    const changedKeys = getChangedKeys(previous, settings);
+    if (changedKeys.length > 0 && !isApplyingRemote && stores.session.getState().user) {
+      setEditedKeys([...new Set([...editedKeys, ...changedKeys])]);
+      void task.requestRun();
+    }
+  }
+
+  function applyRemoteSettings(remote: SyncedSettings): void {
+    const keys = getChangedKeys(stores.settings.getState(), remote).filter(
+      (key) => !editedKeys.includes(key),
+    );
+    if (keys.length === 0) return;
+    isApplyingRemote = true;
+    stores.settings.setState(Object.fromEntries(keys.map((key) => [key, remote[key]])));
+    isApplyingRemote = false;
   }
 
   async function synchronizeSettings(): Promise<void> {
@@ -52,37 +74,25 @@ export function createSettingsSync(context: ServiceContext, session: Session): S
     if (session.getCredentials() !== credentials) return;
 
     const remote = settings && convertFromApi(settings);
-    if (remote) {
-      const edits = baseline ? getChanges(baseline.settings, getLocalSettings()) : {};
-      setBaseline({ userId: credentials.userId, settings: remote });
-      stores.settings.setState(getChanges(getLocalSettings(), { ...remote, ...edits }));
+    if (remote) applyRemoteSettings(remote);
+    const merged = stores.settings.getState();
+    if (!remote || getChangedKeys(remote, merged).length > 0) {
+      await readResponse(api.PUT('/settings', { body: convertToApi(merged) }));
     }
-    const local = getLocalSettings();
-    if (!remote || hasChanges(remote, local)) {
-      await readResponse(api.PUT('/settings', { body: convertToApi(local) }));
-      if (session.getCredentials() === credentials) {
-        setBaseline({ userId: credentials.userId, settings: local });
-      }
-    }
-  }
-
-  /** A new sign-in starts without edits, so the account's settings win. */
-  function resetBaselineForUser(): void {
-    const userId = stores.session.getState().user?.id;
-    if (baseline?.userId !== userId) {
-      setBaseline(userId ? { userId, settings: getLocalSettings() } : null);
+    if (session.getCredentials() === credentials) {
+      setEditedKeys(getChangedKeys(merged, stores.settings.getState()));
     }
   }
 
   return {
     async start() {
-      baseline = await storedBaseline.readValue().catch(() => null);
-      resetBaselineForUser();
+      const edits = await storedEdits.readValue().catch(() => null);
+      editedKeys = edits && edits.userId === stores.session.getState().user?.id ? edits.keys : [];
       subscriptions = [
-        stores.session.subscribe(resetBaselineForUser),
+        stores.settings.subscribe(recordEdits),
         session.subscribeToCredentials(task.requestRun),
-        stores.settings.subscribe((settings, previous) => {
-          if (hasChanges(previous, settings)) void task.requestRun();
+        stores.session.subscribe((state, previous) => {
+          if (state.user?.id !== previous.user?.id) setEditedKeys([]);
         }),
       ];
       task.start();
@@ -94,13 +104,8 @@ export function createSettingsSync(context: ServiceContext, session: Session): S
   };
 }
 
-function getChanges(before: SyncedSettings, after: SyncedSettings): Partial<SyncedSettings> {
-  const changedKeys = SYNCED_KEYS.filter((key) => !shallow(before[key], after[key]));
-  return Object.fromEntries(changedKeys.map((key) => [key, after[key]]));
-}
-
-function hasChanges(before: SyncedSettings, after: SyncedSettings): boolean {
-  return Object.keys(getChanges(before, after)).length > 0;
+function getChangedKeys(before: SyncedSettings, after: SyncedSettings): SyncedKey[] {
+  return syncedKeySchema.options.filter((key) => !shallow(before[key], after[key]));
 }
 
 function convertFromApi(settings: ApiSchemas['Settings']): SyncedSettings {
