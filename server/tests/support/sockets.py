@@ -32,19 +32,20 @@ async def subscribe_to_area(connection, **area):
 
 
 @pytest.fixture
-async def websocket_url(app):
+async def app_port(app):
     config = uvicorn.Config(app, lifespan="off", log_config=None)
     config.load()
     server = uvicorn.Server(config)
     server.lifespan = config.lifespan_class(config)
     with socket.create_server(("127.0.0.1", 0)) as listener:
         await server.startup([listener])
-        yield f"ws://127.0.0.1:{listener.getsockname()[1]}/ws"
+        yield listener.getsockname()[1]
         await server.shutdown()
 
 
 @pytest.fixture
-async def connect_socket(websocket_url):
+async def connect_socket(app_port):
+    websocket_url = f"ws://127.0.0.1:{app_port}/ws"
     async with AsyncExitStack() as stack:
 
         async def connect_to_server(**options):
@@ -59,3 +60,10 @@ async def subscriber(connect_socket):
     connection = await connect_socket()
     await subscribe_to_area(connection)
     return connection
+
+
+@pytest.fixture
+async def pushed_event(author, subscriber):
+    """An event whose creation `subscriber` has already received."""
+    await author.create_event()
+    return (await receive_message(subscriber))["event"]

@@ -3,6 +3,7 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, BaseModel, BeforeValidator, EmailStr, Field
 
 from roadcue.users.schemas import User
+from roadcue.users.text import normalize_text
 
 type MailLanguage = Literal["en", "ru"]
 
@@ -11,7 +12,7 @@ def remove_whitespace(value: object) -> object:
     return "".join(value.split()) if isinstance(value, str) else value
 
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.casefold)]
+EmailAddress = Annotated[EmailStr, BeforeValidator(normalize_text), AfterValidator(str.casefold)]
 
 
 class CodeRequest(BaseModel):

@@ -1,4 +1,4 @@
-"""Validation of text that one driver types and other drivers read."""
+"""Validation of text that a driver types or pastes."""
 
 import unicodedata
 
