@@ -87,15 +87,16 @@ class QueryMatcher:
 
     def _align_name(self, terms: list[str]) -> tuple[float, list[int]]:
         """Pair terms with tokens in any order. Return the cost and the unpaired token indexes."""
+        # Numbers are paired last, since an unpaired one can still be the house number.
         pairs = sorted(
-            (cost, token_index, term_index)
+            (self._tokens[token_index].kind is TokenKind.NUMBER, cost, token_index, term_index)
             for term_index, term in enumerate(terms)
             for cost, token_index in self._get_token_costs(term)
         )
         total_cost = 0.0
         omitted_terms = dict(enumerate(terms))
         unmatched_indexes = list(range(len(self._tokens)))
-        for cost, token_index, term_index in pairs:
+        for _, cost, token_index, term_index in pairs:
             if term_index in omitted_terms and token_index in unmatched_indexes:
                 total_cost += cost
                 del omitted_terms[term_index]
