@@ -1,7 +1,12 @@
 import { getAngleDifferenceDeg, getBearingDeg, getDistanceM } from '../geometry/spherical';
 import { KMH_PER_MPS, type CarState } from '../motion';
 import { findMarksAhead, type RoadPosition, type Turn } from '../roads/road';
-import { getRoutePosition, isOffNetwork, type RoadTracking } from '../roads/roadTracking';
+import {
+  getPlausibleMatches,
+  getRoutePosition,
+  isOffNetwork,
+  type RoadTracking,
+} from '../roads/roadTracking';
 import type { Target, TargetSet } from './targets';
 
 const MIN_ALERT_DISTANCE_M = 300;
@@ -9,15 +14,20 @@ const ALERT_METERS_PER_KMH = 10;
 /** Distances are reported in whole meters, so 720.4 m is within an alert distance of 720 m. */
 const ROUNDING_MARGIN_M = 0.49;
 const MAX_HEADING_DIFFERENCE_DEG = 45;
+const MAX_KEPT_HEADING_DIFFERENCE_DEG = 65;
+
 /** Half-angles of the forward cone in which a target starts an alert, or keeps a started one. */
-const START_CONE_DEG = 45;
-const OFF_NETWORK_START_CONE_DEG = 10;
-const KEEP_CONE_DEG = 65;
+interface Cone {
+  startDeg: number;
+  keepDeg: number;
+}
+
+const UNMAPPED_TARGET_CONE: Cone = { startDeg: 45, keepDeg: 65 };
+/** A car that is on none of a target's mapped approaches has to head straight for it. */
+const UNMAPPED_ROAD_CONE: Cone = { startDeg: 10, keepDeg: 35 };
 /** A target this close counts as ahead until it is abeam. */
 const ABEAM_DISTANCE_M = 50;
 
-/** Match costs up to which the car may still be on a road, and from which it surely is not. */
-const PLAUSIBLE_MATCH_COST = 2;
 /** When the car's road is uncertain, an alert waits until the target is this near. */
 const LAST_CHANCE_LEAD_S = 9;
 const MIN_LAST_CHANCE_DISTANCE_M = 80;
@@ -44,21 +54,21 @@ function detectInCone(
   targets: readonly Target[],
   car: CarState,
   rangeM: number,
-  startConeDeg: number,
+  cone: Cone,
 ): Detection[] {
   const { position, courseDeg } = car;
   const detections: Detection[] = [];
   if (courseDeg === null) return detections;
   for (const target of targets) {
     const headingDifferenceDeg = getAngleDifferenceDeg(target.headingDeg ?? courseDeg, courseDeg);
-    if (headingDifferenceDeg > KEEP_CONE_DEG) continue;
+    if (headingDifferenceDeg > MAX_KEPT_HEADING_DIFFERENCE_DEG) continue;
     const distanceM = getDistanceM(position, target);
     if (distanceM > rangeM) continue;
     const offCourseDeg = getAngleDifferenceDeg(getBearingDeg(position, target), courseDeg);
-    if (offCourseDeg > (distanceM <= ABEAM_DISTANCE_M ? 90 : KEEP_CONE_DEG)) continue;
+    if (offCourseDeg > (distanceM <= ABEAM_DISTANCE_M ? 90 : cone.keepDeg)) continue;
     const canStartAlert =
       !car.isEstimated &&
-      offCourseDeg <= startConeDeg &&
+      offCourseDeg <= cone.startDeg &&
       headingDifferenceDeg <= MAX_HEADING_DIFFERENCE_DEG;
     detections.push({ target, distanceM, canStartAlert });
   }
@@ -67,7 +77,7 @@ function detectInCone(
 
 /** Whether the car can take the turn, and would then reach the target too soon for an alert. */
 function needsAlertBeforeTurn({ isFork, targetDistanceM }: Turn, car: CarState): boolean {
-  if (isFork) return targetDistanceM <= car.speedMps * MIN_LEAD_S;
+  if (isFork) return targetDistanceM <= Math.max(car.speedMps, CORNER_EXIT_SPEED_MPS) * MIN_LEAD_S;
   const canTurn = car.isBraking || car.speedMps <= CORNER_SPEED_MPS;
   return canTurn && targetDistanceM <= CORNER_EXIT_SPEED_MPS * MIN_LEAD_S;
 }
@@ -76,36 +86,29 @@ function detectAlongRoad(
   start: RoadPosition,
   car: CarState,
   rangeM: number,
-  isBestMatch: boolean,
+  isRoadCertain: boolean,
 ): Detection[] {
   const lastChanceM = Math.max(MIN_LAST_CHANCE_DISTANCE_M, car.speedMps * LAST_CHANCE_LEAD_S);
   return findMarksAhead(start, rangeM).map(({ mark, distanceM }) => {
     const isLastChance = distanceM <= lastChanceM;
     const canStartAlert = mark.turn
       ? isLastChance && needsAlertBeforeTurn(mark.turn, car)
-      : isBestMatch || isLastChance;
+      : isRoadCertain || isLastChance;
     return { target: mark.target, distanceM, canStartAlert };
   });
 }
 
-function detectInSet(
+function detectByGeometry(
   set: TargetSet,
   tracking: RoadTracking,
   car: CarState,
   rangeM: number,
 ): Detection[] {
   const unmappedTargets = set.findUnmappedTargets(car.position, rangeM);
-  const detections = detectInCone(unmappedTargets, car, rangeM, START_CONE_DEG);
-  if (!set.network) return detections;
-  if (isOffNetwork(tracking, set)) {
-    const targets = set.findTargets(car.position, rangeM);
-    return detections.concat(detectInCone(targets, car, rangeM, OFF_NETWORK_START_CONE_DEG));
-  }
-  for (const [index, match] of (tracking.networks.get(set)?.matches ?? []).entries()) {
-    if (match.cost > PLAUSIBLE_MATCH_COST) break;
-    detections.push(...detectAlongRoad(match, car, rangeM, index === 0));
-  }
-  return detections;
+  const detections = detectInCone(unmappedTargets, car, rangeM, UNMAPPED_TARGET_CONE);
+  if (!set.network || !isOffNetwork(tracking, set)) return detections;
+  const targets = set.findTargets(car.position, rangeM);
+  return detections.concat(detectInCone(targets, car, rangeM, UNMAPPED_ROAD_CONE));
 }
 
 /** Lists the targets ahead within `rangeM`. A target can appear more than once, best first. */
@@ -116,6 +119,13 @@ export function detectTargets(
   rangeM: number,
 ): Detection[] {
   const routePosition = getRoutePosition(tracking);
-  if (routePosition) return detectAlongRoad(routePosition, car, rangeM, true);
-  return targetSets.flatMap((set) => detectInSet(set, tracking, car, rangeM));
+  const detections = routePosition ? detectAlongRoad(routePosition, car, rangeM, true) : [];
+  for (const set of targetSets) {
+    getPlausibleMatches(tracking, set).forEach((match, index) => {
+      // A road beside the route is less certain than the route, so its alerts wait.
+      detections.push(...detectAlongRoad(match, car, rangeM, index === 0 && !routePosition));
+    });
+    if (!routePosition) detections.push(...detectByGeometry(set, tracking, car, rangeM));
+  }
+  return detections;
 }

@@ -1,3 +1,4 @@
+import type { Coordinates } from '../../types/geo';
 import { projectOntoSegments, type Projection } from '../geometry/polyline';
 import {
   getAngleDifferenceDeg,
@@ -10,7 +11,7 @@ import type { Road, RoadPosition } from './road';
 const MAX_MATCH_DISTANCE_M = 35;
 const MAX_COURSE_DIFFERENCE_DEG = 60;
 /** Standard deviations of the position error, of its change between fixes, and of the course. */
-const POSITION_SIGMA_M = 12;
+const POSITION_SIGMA_M = 16;
 const POSITION_DRIFT_SIGMA_M = 4;
 const COURSE_SIGMA_DEG = 12;
 /** Cost of moving between two roads where neither starts or ends. */
@@ -19,9 +20,11 @@ const ROAD_END_MARGIN_M = 30;
 /** Cost of receiving a fix underground. */
 const TUNNEL_COST = 1;
 const MAX_COST = 12;
+const MAX_PLAUSIBLE_COST = 2;
 
 /** One hypothesis of which road the car is on. */
 export interface RoadMatch extends RoadPosition {
+  point: Coordinates;
   /** The GPS error that the hypothesis implies. */
   errorEastM: number;
   errorNorthM: number;
@@ -67,6 +70,7 @@ function matchRoad(road: Road, car: CarState, courseDeg: number): RoadMatch | nu
     best && {
       road,
       offsetM: best.offsetM,
+      point: best,
       errorEastM: (position.lon - best.lon) * getMetersPerLonDegree(position.lat),
       errorNorthM: (position.lat - best.lat) * METERS_PER_DEGREE,
       cost: bestCost + (road.isTunnel ? TUNNEL_COST : 0),
@@ -74,7 +78,12 @@ function matchRoad(road: Road, car: CarState, courseDeg: number): RoadMatch | nu
   );
 }
 
-/** One step of the Viterbi algorithm. Returns the plausible hypotheses, best first. */
+/** Whether the hypothesis is nearly as likely as the best one. */
+export function isPlausibleMatch(match: RoadMatch): boolean {
+  return match.cost <= MAX_PLAUSIBLE_COST;
+}
+
+/** One step of the Viterbi algorithm. Returns the hypotheses worth keeping, best first. */
 export function matchRoads(
   previousMatches: readonly RoadMatch[],
   roads: readonly Road[],

@@ -1,11 +1,15 @@
+import type { Coordinates } from '../../types/geo';
 import type { TargetSet } from '../alerts/targets';
 import { trackProgress, type PolylinePoint } from '../geometry/polyline';
+import { getDistanceM } from '../geometry/spherical';
 import type { CarState } from '../motion';
-import { matchRoads, type RoadMatch } from './mapMatching';
+import { isPlausibleMatch, matchRoads, type RoadMatch } from './mapMatching';
 import { advanceAlongRoad, type RoadPosition } from './road';
 import { createRouteRoads, type AlertRoute, type RouteRoads } from './routeRoads';
 
 const MAX_ROUTE_DISTANCE_M = 35;
+/** A route and a mapped road are the same road within the error of their simplified shapes. */
+const MAX_SAME_ROAD_DISTANCE_M = 8;
 /** A corner or one bad fix matches no road either, so a single miss proves nothing. */
 const MIN_UNMATCHED_FIX_COUNT = 3;
 
@@ -18,9 +22,10 @@ interface NetworkTracking {
 interface RouteTracking {
   roads: RouteRoads;
   offsetM: number;
-  /** Distance driven since the car was last located on the route; 0 while it is on it. */
+  /** `null` while the car is off the route. */
+  point: Coordinates | null;
+  /** Distance driven since the car was last located on the route. */
   offRouteDistanceM: number;
-  isOnRoute: boolean;
 }
 
 /** Where the car is on the route, and on the roads of each target set that has some near it. */
@@ -73,8 +78,8 @@ function trackRoute(
     maxDistanceM: MAX_ROUTE_DISTANCE_M,
   });
   return progress
-    ? { roads, offsetM: progress.offsetM, offRouteDistanceM: 0, isOnRoute: true }
-    : { roads, offsetM: previousOffsetM, offRouteDistanceM: drivenM, isOnRoute: false };
+    ? { roads, offsetM: progress.offsetM, offRouteDistanceM: 0, point: progress }
+    : { roads, offsetM: previousOffsetM, offRouteDistanceM: drivenM, point: null };
 }
 
 export function updateRoadTracking(
@@ -90,7 +95,20 @@ export function updateRoadTracking(
 }
 
 export function getRoutePosition({ route }: RoadTracking): RoadPosition | null {
-  return route?.isOnRoute ? route.roads.getRoadPosition(route.offsetM) : null;
+  return route?.point ? route.roads.getRoadPosition(route.offsetM) : null;
+}
+
+/**
+ * Lists the roads of the set's approach map that the car may be on, best first. While one of them
+ * is the route's road there are none, since the route tells better where the car goes.
+ */
+export function getPlausibleMatches(tracking: RoadTracking, set: TargetSet): RoadMatch[] {
+  const matches = tracking.networks.get(set)?.matches.filter(isPlausibleMatch) ?? [];
+  const routePoint = tracking.route?.point;
+  const isRouteConfirmed =
+    routePoint &&
+    matches.some(({ point }) => getDistanceM(point, routePoint) <= MAX_SAME_ROAD_DISTANCE_M);
+  return isRouteConfirmed ? [] : matches;
 }
 
 /** Whether the car is on none of the roads of the set's approach map. */
@@ -113,11 +131,10 @@ export function extrapolateRoadTracking(
   const networks = new Map<TargetSet, NetworkTracking>();
   for (const [set, { matches }] of tracking.networks) {
     const [best] = matches;
-    const advanced = best && advanceAlongRoad(best, distanceM);
+    const advanced = !route && best && advanceAlongRoad(best, distanceM);
     if (!advanced) continue;
     point ??= advanced.point;
-    const match = { ...best, road: advanced.road, offsetM: advanced.offsetM };
-    networks.set(set, { matches: [match], unmatchedFixCount: 0 });
+    networks.set(set, { matches: [{ ...best, ...advanced }], unmatchedFixCount: 0 });
   }
   return { tracking: { networks, route }, point };
 }
