@@ -113,6 +113,7 @@ export function createWriteQueue(
         listener.onRefused(write, error);
         discardWrite(write);
       }
+      flushTask.resetBackoff();
     }
   }
 

@@ -9,6 +9,8 @@ export interface SyncTask {
   stop: () => void;
   /** Runs the task now, or after the run in progress. Resolves when it has finished or failed. */
   requestRun: () => Promise<void>;
+  /** Restarts the backoff, for a run that has made progress. */
+  resetBackoff: () => void;
 }
 
 /**
@@ -27,6 +29,10 @@ export function createSyncTask(
   let isRunQueued = false;
   let failureCount = 0;
 
+  function resetBackoff(): void {
+    failureCount = 0;
+  }
+
   async function runOnce(): Promise<void> {
     isRunQueued = false;
     retryTimer.cancel();
@@ -35,7 +41,7 @@ export function createSyncTask(
     }
     try {
       await synchronize();
-      failureCount = 0;
+      resetBackoff();
     } catch {
       if (isStarted) {
         retryTimer.schedule(computeRetryDelayMs(failureCount++));
@@ -57,7 +63,7 @@ export function createSyncTask(
       unsubscribe = device.subscribe((state, previous) => {
         const hasReconnected = state.isOnline && !previous.isOnline;
         if (hasReconnected || (state.isInForeground && !previous.isInForeground)) {
-          failureCount = 0;
+          resetBackoff();
           void requestRun();
         }
       });
@@ -69,5 +75,6 @@ export function createSyncTask(
       retryTimer.cancel();
     },
     requestRun,
+    resetBackoff,
   };
 }

@@ -1,0 +1,149 @@
+import type { DevServerClient } from '../../dev/simulator/DevServerClient';
+import { SAMPLE_REPORTS } from '../../dev/simulator/sampleEvents';
+import { ALL_PERMISSIONS, type Driver } from '../support/Driver';
+import { addEventAhead, getButton, getMarker } from '../support/events';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+const LONG_COMMENT =
+  'Две полосы из трёх перекрыты сразу за мостом, объезд по дублёру. Two of three lanes are closed just after the bridge, use the side road 🚧';
+
+async function addReactions(server: DevServerClient, eventId: string) {
+  for (const [index, emoji] of (['👍', '👍', '🙏', '🚓'] as const).entries()) {
+    await server.api.PUT('/events/{event_id}/reaction', {
+      headers: await server.signIn(`passerby-${index}@example.com`),
+      params: { path: { event_id: eventId } },
+      body: { request_id: crypto.randomUUID(), emoji },
+    });
+  }
+}
+
+async function captureWithoutToasts(driver: Driver, name: string, hasLandscape = false) {
+  await captureScreen(driver, name, {
+    hasLandscape,
+    restoreState: () => driver.setStoreState('toasts', { toasts: [] }),
+  });
+}
+
+test('events-list', async ({ openDriver, server }) => {
+  const driver = await openDriver({ path: '/events' });
+  const { page, texts } = driver;
+  await expect(page.getByText(texts.events.list.emptyTitle)).toBeVisible();
+  await captureScreen(driver, 'events-empty');
+
+  for (const [index, report] of SAMPLE_REPORTS.entries()) {
+    await addEventAhead(server, driver, { ...report, distanceM: 350 + index * 600 });
+  }
+  await addEventAhead(server, driver, { type: 'closure', distanceM: 1200 });
+  await captureScreen(driver, 'events');
+
+  await page.getByRole('radio', { name: texts.common.alertTypes.fixed_camera }).click();
+  await captureScreen(driver, 'events-filter-empty');
+
+  await getButton(driver, texts.events.list.showAll).click();
+  await driver.signIn();
+  await driver.setSimulatorState({ isOffline: true });
+  await page.evaluate(() => window.roadcue.services.events.reportEvent({ type: 'mobile_radar' }));
+  await captureWithoutToasts(driver, 'events-offline');
+});
+
+test('events-unavailable', async ({ openDriver }) => {
+  const driver = await openDriver({ path: '/events', simulator: { isOffline: true } });
+  await captureScreen(driver, 'events-offline-empty');
+
+  await driver.setSimulatorState({ isOffline: false });
+  await expect(driver.page.getByText(driver.texts.events.list.emptyTitle)).toBeVisible();
+  await captureScreen(driver, 'events-loading', {
+    restoreState: () => driver.setStoreState('events', { status: 'loading' }),
+  });
+
+  const permissions = { ...ALL_PERMISSIONS, foregroundLocation: 'denied' } as const;
+  await driver.setSimulatorState({ permissions });
+  await driver.openApp('/events');
+  await captureScreen(driver, 'events-location-denied');
+});
+
+test('event-detail', async ({ openDriver, server }) => {
+  const driver = await openDriver({ path: '/events' });
+  const { page, texts } = driver;
+  const comment = 'Two cars just after the bridge, right lane';
+  const event = await addEventAhead(server, driver, {
+    type: 'police_check',
+    comment,
+    distanceM: 850,
+  });
+  await addReactions(server, event.id);
+  await page.getByTestId('event-row').click();
+  await captureScreen(driver, 'event-detail-guest');
+
+  await driver.signIn();
+  await page.getByRole('checkbox', { name: texts.events.detail.reactions['🙏'] }).click();
+  await page.getByRole('button', { name: texts.events.detail.stillThere }).click();
+  await captureScreen(driver, 'event-detail', { hasLandscape: true });
+
+  await getButton(driver, texts.events.detail.moreActions).click();
+  await captureScreen(driver, 'event-detail-menu');
+
+  await getButton(driver, texts.events.detail.hideDriver).click();
+  await captureScreen(driver, 'event-detail-hide-driver');
+});
+
+test('event-detail-states', async ({ openDriver, server }) => {
+  const driver = await openDriver();
+  const { page, texts } = driver;
+  await driver.signIn();
+  await server.reportEvent(driver.email, { type: 'hazard', ...(await driver.getPoseAhead(100)) });
+  await getMarker(driver, 'hazard').click();
+  await captureScreen(driver, 'event-detail-own');
+
+  await driver.openApp('/events');
+  await addEventAhead(server, driver, {
+    type: 'road_works',
+    comment: LONG_COMMENT,
+    distanceM: 3500,
+  });
+  await driver.setSimulatorState({ isOffline: true });
+  await page.getByTestId('event-row').last().click();
+  await captureScreen(driver, 'event-detail-far-offline');
+
+  await driver.openApp(`/event/${crypto.randomUUID()}`);
+  await expect(page.getByText(texts.events.detail.failedTitle)).toBeVisible();
+  await captureScreen(driver, 'event-detail-failed');
+
+  await driver.setSimulatorState({ isOffline: false });
+  await getButton(driver, texts.common.retry).last().click();
+  await expect(page.getByText(texts.events.detail.goneTitle)).toBeVisible();
+  await captureScreen(driver, 'event-detail-gone');
+});
+
+test('report', async ({ openDriver }) => {
+  const driver = await openDriver({ simulator: { speedKmh: 40 } });
+  const { page, texts } = driver;
+  await driver.signIn();
+  await driver.driveFor(4);
+  await getButton(driver, texts.drive.addEvent).click();
+  await page.getByRole('radio', { name: texts.common.alertTypes.police_check }).click();
+  await captureScreen(driver, 'report', { hasLandscape: true });
+
+  await page.getByLabel(texts.events.report.commentLabel).fill(`${LONG_COMMENT} ${LONG_COMMENT}`);
+  await captureScreen(driver, 'report-comment-too-long');
+
+  await getButton(driver, texts.common.close).last().click();
+  await captureScreen(driver, 'report-discard');
+});
+
+test('still-there', async ({ openDriver, server }) => {
+  const driver = await openDriver({ simulator: { speedKmh: 40 } });
+  await driver.signIn();
+  const { id: eventId } = await addEventAhead(server, driver, { type: 'mobile_radar' });
+  await driver.driveUntilVisible(driver.page.getByText(driver.texts.events.stillThereQuestion));
+  await captureScreen(driver, 'still-there', {
+    hasLandscape: true,
+    restoreState: () =>
+      driver.page.evaluate((eventId) => {
+        const { platform, stores } = window.roadcue.services;
+        const passedAtMs = platform.device.getTimeMs() - 1000 * Math.random();
+        stores.drive.setState({ passedEvent: { eventId, passedAtMs } });
+      }, eventId),
+  });
+});
