@@ -16,7 +16,7 @@ afterEach(async () => {
   runningServices = [];
 });
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   platform?: FakePlatform;
   initialUrl?: string;
   /** Stored before the launch. `null` simulates a fresh install. */

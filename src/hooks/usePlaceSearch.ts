@@ -11,7 +11,7 @@ const DEBOUNCE_MS = 200;
 export function usePlaceSearch(query: string): UseQueryResult<Place[]> {
   const { navigation } = useServices();
   const isOnline = useAppStore('device', (device) => device.isOnline);
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
+  const [debouncedQuery, setDebouncedQuery] = useState('');
 
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
@@ -23,7 +23,7 @@ export function usePlaceSearch(query: string): UseQueryResult<Place[]> {
     queryKey: ['places', debouncedQuery, isOnline],
     queryFn: ({ signal }) => navigation.searchPlaces(debouncedQuery, signal),
     enabled: debouncedQuery !== '',
-    placeholderData: debouncedQuery === '' ? undefined : keepPreviousData,
+    placeholderData: keepPreviousData,
     // Ranking depends on the car's position, so results are not kept.
     gcTime: 0,
   });

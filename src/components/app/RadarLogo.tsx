@@ -74,7 +74,7 @@ function RadarRing({ restScale, progress, isPulsing }: RadarRingProps): ReactEle
       transform: [{ scale }],
       opacity: isPulsing ? Math.min(1, edgeDistance / RING_SPACING) : 1,
     };
-  }, [isPulsing, progress, restScale]);
+  });
   return (
     <Animated.View
       style={[

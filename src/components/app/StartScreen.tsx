@@ -21,10 +21,9 @@ export function StartScreen({ isFading, isNameVisible }: StartScreenProps): Reac
   const { colors } = useTheme();
   const { about } = useTranslations();
   const { height } = useScreenSize();
-  const fadeStyle = useAnimatedStyle(
-    () => ({ opacity: withTiming(isFading ? 0 : 1, { duration: START_SCREEN_FADE_MS }) }),
-    [isFading],
-  );
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isFading ? 0 : 1, { duration: START_SCREEN_FADE_MS }),
+  }));
   return (
     <Animated.View
       testID="start-screen"

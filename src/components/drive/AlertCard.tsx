@@ -52,14 +52,9 @@ interface ApproachBarProps {
 function ApproachBar({ alert }: ApproachBarProps): ReactElement {
   const { colors } = useTheme();
   const coveredFraction = Math.max(0.02, 1 - alert.distanceM / Math.max(1, alert.initialDistanceM));
-  const fillStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        { scaleX: withTiming(coveredFraction, { duration: 1000, easing: Easing.linear }) },
-      ],
-    }),
-    [coveredFraction],
-  );
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleX: withTiming(coveredFraction, { duration: 1000, easing: Easing.linear }) }],
+  }));
   return (
     <View style={[styles.track, { backgroundColor: colors.outline }]}>
       <Animated.View

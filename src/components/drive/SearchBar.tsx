@@ -11,7 +11,11 @@ export function SearchBar(): ReactElement {
   const { floatingSurface } = useTheme();
   const { route } = useTranslations();
   return (
-    <Touchable onPress={() => router.push('/search')} style={[styles.bar, floatingSurface]}>
+    <Touchable
+      aria-label={route.search.prompt}
+      onPress={() => router.push('/search')}
+      style={[styles.bar, floatingSurface]}
+    >
       <Icon name="search" color="foregroundMuted" />
       <Text size="subtitle" color="foregroundMuted">
         {route.search.prompt}

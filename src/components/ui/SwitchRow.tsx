@@ -19,10 +19,9 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const { device } = useServices().platform;
-  const thumbStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }] }),
-    [isOn],
-  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
 
   function toggleSwitch(): void {
     device.playHaptic('selection');
