@@ -14,6 +14,8 @@ from roadcue.migrations import upgrade_database
 from tests.support.databases import create_temporary_database, delete_all_rows
 from tests.support.fakes import FakeClock, FakeGoogleVerifier, FakeMailer
 
+pytest_plugins = ["tests.support.drivers", "tests.support.sockets"]
+
 hypothesis.settings.register_profile(
     "seeded", derandomize=True, max_examples=50, deadline=None, database=None
 )

@@ -5,7 +5,9 @@ import uuid
 from contextlib import asynccontextmanager
 
 import asyncpg
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
+
+from tests.support.servers import wait_until
 
 ADMIN_DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
 
@@ -40,3 +42,9 @@ async def delete_all_rows(database_url):
         END $$
         """,
     )
+
+
+async def wait_for_lock_waiter(session):
+    """Wait until another connection is blocked by a lock that `session` holds."""
+    query = text("SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    await wait_until(lambda: session.scalar(query), timeout_s=90)

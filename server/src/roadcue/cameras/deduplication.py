@@ -1,6 +1,7 @@
 """Merging of what several sources list twice. Entries of one source never merge."""
 
 import itertools
+from collections import defaultdict
 from collections.abc import Iterator, Sequence
 
 import numpy as np
@@ -16,26 +17,49 @@ SAME_DIRECTION_TOLERANCE_DEG = 45
 
 def merge_duplicate_cameras(cameras: Sequence[Camera]) -> list[Camera]:
     """Return one camera for each group of duplicates. The input order does not matter."""
+    pairs = sorted(find_nearby_pairs(cameras), key=get_pair_priority)
+    superseded_ids = find_superseded_ids(pairs)
     groups = {camera.id: [camera] for camera in cameras}
-    for camera_a, camera_b in sorted(find_nearby_pairs(cameras), key=get_pair_priority):
+    for camera_a, camera_b in pairs:
         merged_group = groups[camera_a.id] + groups[camera_b.id]
         if all(itertools.starmap(are_duplicates, itertools.combinations(merged_group, 2))):
             groups.update({camera.id: merged_group for camera in merged_group})
-    return [merge_group(group) for camera_id, group in groups.items() if group[0].id == camera_id]
+    return [
+        merge_group(group, superseded_ids)
+        for camera_id, group in groups.items()
+        if group[0].id == camera_id
+    ]
 
 
 def find_nearby_pairs(cameras: Sequence[Camera]) -> Iterator[tuple[Camera, Camera]]:
     """Yield each pair of possible duplicates once, the lower id first."""
     if len({camera.source for camera in cameras}) < 2:
         return
-    lats, lons = np.array([(camera.lat, camera.lon) for camera in cameras]).T
-    radii_deg = DUPLICATE_DISTANCE_M / METERS_PER_DEGREE / np.cos(np.radians(lats))
-    points = shapely.points(lons, lats)
+    points = shapely.points([(camera.lon, camera.lat) for camera in cameras])
+    lon_scales = np.cos(np.radians([camera.lat for camera in cameras]))
+    radii_deg = DUPLICATE_DISTANCE_M / METERS_PER_DEGREE / lon_scales
     index_pairs = shapely.STRtree(points).query(points, predicate="dwithin", distance=radii_deg)
     for index_a, index_b in index_pairs.T.tolist():
         camera_a, camera_b = cameras[index_a], cameras[index_b]
         if camera_a.id < camera_b.id and are_duplicates(camera_a, camera_b):
             yield camera_a, camera_b
+
+
+def find_superseded_ids(pairs: Sequence[tuple[Camera, Camera]]) -> set[str]:
+    """Return the undirected cameras that other sources list once for each direction of travel."""
+    headings_by_id = defaultdict(list)
+    for pair in pairs:
+        for camera, duplicate in (pair, pair[::-1]):
+            if camera.heading_deg is None and duplicate.heading_deg is not None:
+                headings_by_id[camera.id].append(duplicate.heading_deg)
+    return {
+        camera_id
+        for camera_id, headings in headings_by_id.items()
+        if any(
+            get_angle_difference_deg(*heading_pair) >= 180 - SAME_DIRECTION_TOLERANCE_DEG
+            for heading_pair in itertools.combinations(headings, 2)
+        )
+    }
 
 
 def get_pair_priority(pair: tuple[Camera, Camera]) -> tuple[bool, float, str, str]:
@@ -72,11 +96,14 @@ def get_enforcement_class(camera: Camera) -> CameraKind:
     return CameraKind.FIXED if is_speed_camera else camera.kind
 
 
-def merge_group(group: Sequence[Camera]) -> Camera:
+def merge_group(group: Sequence[Camera], superseded_ids: set[str]) -> Camera:
     """Keep the camera that covers the most traffic, with the lowest limit of the group."""
     if len(group) == 1:
         return group[0]
-    kept_camera = min(group, key=lambda camera: (camera.heading_deg is not None, camera.id))
+    kept_camera = min(
+        group,
+        key=lambda camera: (camera.id in superseded_ids, camera.heading_deg is not None, camera.id),
+    )
     limits_kmh = [camera.speed_limit_kmh for camera in group if camera.speed_limit_kmh]
     return kept_camera.model_copy(update={"speed_limit_kmh": min(limits_kmh, default=None)})
 

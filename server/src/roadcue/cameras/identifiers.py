@@ -1,6 +1,7 @@
 """Assignment of stable ids to the cameras of a file."""
 
 import hashlib
+import re
 from collections import defaultdict
 
 from roadcue.cameras.readers.records import CameraEntry, CameraRecord, ReadResult, RowProblem
@@ -36,7 +37,8 @@ def get_base_id(entry: CameraEntry) -> str:
     """Return the file's id, or else one that stays the same when only the limit changes."""
     file_id, record = entry.file_id, entry.record
     if file_id and file_id.isprintable() and len(file_id) <= MAX_FILE_ID_LENGTH:
-        return file_id
+        # Some exporters write the integer 12 as 12.0.
+        return re.sub(r"^(\d+)[.,]0$", r"\1", file_id)
     return get_short_digest(f"{record.lat} {record.lon} {record.kind} {record.heading_deg}")
 
 

@@ -61,7 +61,7 @@ class ServedCamera(CameraColumns, Base):
 
     tile: Mapped[str] = mapped_column(index=True)
     location: Mapped[WKBElement] = mapped_column(
-        Geography("POINT", spatial_index=False),
+        Geography("POINT", srid=4326, spatial_index=False),
         Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
         deferred=True,
     )

@@ -1,17 +1,24 @@
 """The camera tile endpoint."""
 
 import gzip
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, Header, Query, Request, Response
+from fastapi import APIRouter, FastAPI, Header, Query, Request, Response
 
-from roadcue.cameras.models import StoredTile
 from roadcue.cameras.schemas import CameraTile
-from roadcue.cameras.tile_encoding import EncodedTile, create_empty_tile, encode_tile
+from roadcue.cameras.tile_cache import TileCache
 from roadcue.cameras.tile_grid import TILE_PATTERN, normalize_tile_name
-from roadcue.dependencies import RequestSession
 
-router = APIRouter(tags=["cameras"])
+
+@asynccontextmanager
+async def manage_tile_cache(app: FastAPI) -> AsyncIterator[None]:
+    app.state.tile_cache = TileCache(app.state.session_factory)
+    yield
+
+
+router = APIRouter(tags=["cameras"], lifespan=manage_tile_cache)
 
 
 @router.get(
@@ -21,7 +28,6 @@ router = APIRouter(tags=["cameras"])
 )
 async def get_camera_tile(
     request: Request,
-    session: RequestSession,
     tile: Annotated[
         str,
         Query(
@@ -33,13 +39,8 @@ async def get_camera_tile(
     if_none_match: Annotated[str, Header(description='The cached version, as `"<version>"`.')] = "",
 ) -> Response:
     """Return the cameras and average-speed sections of one tile."""
-    tile = normalize_tile_name(tile)
-    stored = await session.get(StoredTile, tile)
-    encoded_tile = (
-        EncodedTile(stored.version, stored.gzip_body)
-        if stored
-        else encode_tile(create_empty_tile(tile))
-    )
+    cache: TileCache = request.app.state.tile_cache
+    encoded_tile = await cache.get_tile(normalize_tile_name(tile))
     entity_tag = f'"{encoded_tile.version}"'
     headers = {"ETag": entity_tag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
     if entity_tag in if_none_match:

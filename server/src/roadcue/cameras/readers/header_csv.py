@@ -9,7 +9,7 @@ from roadcue.cameras.readers.columns import (
 )
 from roadcue.cameras.readers.records import ReadResult, RowProblem
 from roadcue.cameras.readers.tables import Table, find_table
-from roadcue.cameras.readers.values import normalize_text, parse_position, quote_value
+from roadcue.cameras.readers.values import NUMBER_PATTERN, parse_position
 from roadcue.errors import CommandError
 
 
@@ -34,19 +34,24 @@ def read_header_csv(text: str, mapping: FieldMapping) -> ReadResult:
     names = table.first_row
     columns = resolve_columns(COLUMN_PATTERNS, names, mapping)
     result = ReadResult()
-    if "heading_deg" not in columns and "heading_deg" not in mapping.columns:
-        result.warnings += [
-            RowProblem(
-                f"line {table.preamble_line_count + 1}",
-                f"column {quote_value(name)} is ignored, since it can be where the lens faces; "
-                "if it is the heading of traffic in degrees, set it as columns.heading_deg",
-            )
-            for name in names
-            if normalize_text(name) == "direction"
-        ]
+    if "heading_deg" not in columns | mapping.columns:
+        result.warnings += find_ignored_direction(table)
     for location, cells in table.iterate_rows(has_header=True):
         with result.skip_on_error(location):
             row = table.name_cells(names, cells)
             point = parse_position(row.get(columns["lat"], ""), row.get(columns["lon"], ""))
             result.cameras.append(read_named_fields(location, point, row, columns, mapping, result))
     return result
+
+
+def find_ignored_direction(table: Table) -> list[RowProblem]:
+    """Return a warning if a column named `direction` holds numbers, whose meaning is unknown."""
+    for location, cells in table.iterate_rows(has_header=True):
+        for name, cell in zip(table.first_row, cells, strict=False):
+            if name.casefold() == "direction" and NUMBER_PATTERN.fullmatch(cell):
+                reason = (
+                    f"column {name!r} is ignored, since it can be where the lens faces; "
+                    "if it is the heading of traffic, set it as columns.heading_deg"
+                )
+                return [RowProblem(location, reason)]
+    return []

@@ -100,9 +100,17 @@ def read_tagged_camera(
     result: ReadResult,
 ) -> CameraRecord:
     """Build a camera from the tags of its node, followed by those of its relations."""
+    node_tags = tag_sets[0]
     enforcements = set().union(*map(get_enforcements, tag_sets))
-    if not enforcements and not is_enforcement_node(tag_sets[0]):
+    if not enforcements and not is_enforcement_node(node_tags):
         raise RowError("not tagged as a camera")
+    # A speed camera with a limit stays one when a relation also gives it a bus lane to watch.
+    if (
+        is_enforcement_node(node_tags)
+        and "maxspeed" in node_tags
+        and "enforcement" not in node_tags
+    ):
+        enforcements.add("maxspeed")
     kind = find_enforced_kind(enforcements) if enforcements else CameraKind.FIXED
     if kind is None:
         raise RowError(f"enforces only {quote_value(';'.join(sorted(enforcements)))}")

@@ -14,6 +14,7 @@ from roadcue.cameras.readers.values import normalize_heading
 from roadcue.geo import get_angle_difference_deg, get_bearing_deg, get_distance_m
 
 MAX_HEADING_SPREAD_DEG = 45
+MAX_BEND_DEG = 80
 NON_ROAD_HIGHWAYS = {"footway", "path", "cycleway", "steps", "pedestrian", "platform"}
 
 
@@ -67,19 +68,17 @@ def get_polyline_heading(polyline: list[Point], device: Point) -> float:
 def select_heading(enforced_headings: list[float], road_headings: list[float]) -> float | None:
     """Return the one direction that the device enforces, or None for several or unknown.
 
-    The line between a relation's nodes cuts bends, so the road's own direction replaces it
-    where the device is a node of the road.
+    The line between a relation's nodes cuts bends, so the road's own direction replaces it where
+    the device is a node of the road. A relation that contradicts a one-way road gives None.
     """
-    headings = road_headings
-    if enforced_headings:
+    headings = enforced_headings or road_headings
+    if enforced_headings and road_headings:
         headings = [
-            min(
-                (road for road in road_headings if get_angle_difference_deg(road, enforced) < 90),
-                key=partial(get_angle_difference_deg, enforced),
-                default=enforced,
-            )
-            for enforced in enforced_headings
+            min(road_headings, key=partial(get_angle_difference_deg, enforced_deg))
+            for enforced_deg in enforced_headings
         ]
+        if max(map(get_angle_difference_deg, headings, enforced_headings)) > MAX_BEND_DEG:
+            return None
     if headings and all(
         get_angle_difference_deg(heading_deg, headings[0]) <= MAX_HEADING_SPREAD_DEG
         for heading_deg in headings

@@ -25,18 +25,18 @@ class Table:
     def iterate_rows(self, *, has_header: bool) -> Iterator[tuple[str, list[str]]]:
         """Yield the location and the cells of each row, without blank rows and repeated headers."""
         lines = islice(io.StringIO(self.text, newline=None), self.preamble_line_count, None)
-        reader = csv.reader(lines, delimiter=self.delimiter, skipinitialspace=True)
+        reader = csv.reader(lines, delimiter=self.delimiter, skipinitialspace=True, strict=True)
         line_number = self.preamble_line_count + 1
         try:
             for raw_cells in reader:
                 cells = clean_cells(raw_cells)
                 if cells and not (has_header and cells == self.first_row):
-                    if any(self.delimiter in cell and cell.count("\n") > 20 for cell in cells):
-                        raise csv.Error("a quotation mark is not closed")
                     yield f"line {line_number}", cells
                 line_number = self.preamble_line_count + reader.line_num + 1
         except csv.Error as error:
-            raise CommandError(f"line {line_number}: {error}") from error
+            raise CommandError(
+                f"line {line_number}: a quotation mark is not closed or is misplaced ({error})"
+            ) from error
 
     def name_cells(self, names: list[str], cells: list[str]) -> dict[str, str]:
         if len(cells) > len(names):

@@ -70,7 +70,7 @@ def is_missing(text: str) -> bool:
 
 
 def parse_number(text: str, name: str) -> float:
-    number_text = text.strip().replace("−", "-").removesuffix("°")
+    number_text = unicodedata.normalize("NFKC", text).strip().replace("−", "-").removesuffix("°")
     if not NUMBER_PATTERN.fullmatch(number_text):
         raise RowError(f"{name} {quote_value(text)} is not a number" if text else f"no {name}")
     return float(number_text.replace(",", "."))

@@ -48,7 +48,7 @@ def upgrade() -> None:
         sa.Column("tile", sa.Text, nullable=False, index=True),
         sa.Column(
             "location",
-            Geography("POINT", spatial_index=False),
+            Geography("POINT", srid=4326, spatial_index=False),
             sa.Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
             nullable=False,
         ),

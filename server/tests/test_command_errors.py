@@ -1,0 +1,38 @@
+import pytest
+
+from tests.support.databases import create_temporary_database
+from tests.support.servers import find_free_port
+
+
+def get_error_line(result):
+    assert result.exit_code == 1
+    [line] = result.stderr.splitlines()
+    return line
+
+
+@pytest.fixture(autouse=True)
+def set_jwt_secret(settings, monkeypatch):
+    monkeypatch.setenv("JWT_SECRET", settings.jwt_secret.get_secret_value())
+
+
+@pytest.mark.parametrize("command", ["migrate", "serve", "list-jobs"])
+async def test_unreachable_database_gives_one_line(run_cli, monkeypatch, command):
+    monkeypatch.setenv("DATABASE_URL", f"postgresql://user:s3cret@127.0.0.1:{find_free_port()}/db")
+
+    line = get_error_line(await run_cli(command))
+
+    assert line.startswith("Error: cannot reach the database at DATABASE_URL: ")
+    assert "s3cret" not in line
+
+
+async def test_unmigrated_database_gives_one_line(run_cli, monkeypatch):
+    async with create_temporary_database() as database_url:
+        monkeypatch.setenv("DATABASE_URL", database_url)
+
+        assert get_error_line(await run_cli("serve")).endswith("run `roadcue migrate`")
+
+
+async def test_placeholder_secret_stops_the_server(run_cli, monkeypatch):
+    monkeypatch.setenv("JWT_SECRET", "changeme")
+
+    assert get_error_line(await run_cli("serve")).startswith("Error: JWT_SECRET: ")
