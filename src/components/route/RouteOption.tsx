@@ -12,6 +12,8 @@ interface RouteOptionProps {
   route: Route;
   isFastest: boolean;
   isSelected: boolean;
+  /** Smaller text, so that three options fit side by side. */
+  isCompact: boolean;
   onPress: () => void;
 }
 
@@ -19,10 +21,12 @@ export function RouteOption({
   route,
   isFastest,
   isSelected,
+  isCompact,
   onPress,
 }: RouteOptionProps): ReactElement {
   const { colors } = useTheme();
   const translations = useTranslations();
+  const detailSize = isCompact ? 'caption' : 'label';
   const distance = formatDistance(route.distance_m, translations);
   return (
     <Touchable
@@ -36,15 +40,17 @@ export function RouteOption({
           : { borderColor: colors.outline },
       ]}
     >
-      <Text size="heading" weight="bold">
+      <Text size={isCompact ? 'title' : 'heading'} weight="bold">
         {formatDuration(route.duration_s, translations)}
       </Text>
-      <Text size="label" color="foregroundMuted">
+      <Text size={detailSize} color="foregroundMuted">
         {isFastest ? `${distance} · ${translations.route.preview.fastest}` : distance}
       </Text>
       <View style={styles.cameraCount}>
-        <RoadIcon name={ALERT_SYMBOLS.fixed.glyph} size={18} color="brandText" />
-        <Text size="label">{translations.route.formatCameraCount(route.camera_ids.length)}</Text>
+        <RoadIcon name={ALERT_SYMBOLS.fixed.glyph} size={16} color="brandText" />
+        <Text size={detailSize}>
+          {translations.route.formatCameraCount(route.camera_ids.length)}
+        </Text>
       </View>
     </Touchable>
   );
@@ -53,8 +59,8 @@ export function RouteOption({
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
-    minWidth: 132,
-    paddingHorizontal: SPACING.sm + SPACING.xs,
+    minWidth: 96,
+    paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.lg,
     borderWidth: 2,
@@ -62,7 +68,7 @@ const styles = StyleSheet.create({
   cameraCount: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs + 2,
+    gap: SPACING.xs,
     marginTop: SPACING.xs,
   },
 });

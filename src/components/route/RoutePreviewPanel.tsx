@@ -62,6 +62,7 @@ export function RoutePreviewPanel({ preview }: RoutePreviewPanelProps): ReactEle
               key={index}
               route={route}
               isFastest={routes.length > 1 && route.duration_s === minDurationS}
+              isCompact={routes.length > 2}
               isSelected={route === selectedRoute}
               onPress={() => navigation.selectRoute(index)}
             />
