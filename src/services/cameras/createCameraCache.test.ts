@@ -49,6 +49,15 @@ test('the daily refresh brings a new camera', async () => {
   expect(getCameraState(drive).cameras).toEqual([camera]);
 });
 
+test('a requested refresh brings a new camera before the day is over', async () => {
+  const drive = await startTestDrive();
+  drive.cameraServer.cameras = [camera];
+
+  await drive.services.cameras.refreshTiles();
+
+  expect(getCameraState(drive).cameras).toEqual([camera]);
+});
+
 test.each([
   [6.9, 'current'],
   [7.1, 'outdated'],
@@ -84,6 +93,22 @@ test('a failing server is retried with backoff', async () => {
 
   expect(drive.platform.network.requests.length).toBeGreaterThan(3);
   expect(drive.platform.network.requests.length).toBeLessThan(10);
+});
+
+test('a download whose body stalls is given up and repeated', async () => {
+  const drive = new TestDrive([camera]);
+  const { network } = drive.platform;
+  network.setHandler('GET /cameras', ({ signal }) => {
+    network.setHandler('GET /cameras', drive.cameraServer.handleRequest);
+    const start = (stream: ReadableStreamDefaultController) =>
+      signal.addEventListener('abort', () => stream.error(signal.reason));
+    return new Response(new ReadableStream({ start }));
+  });
+  await drive.start();
+
+  await drive.park(130);
+
+  expect(getCameraState(drive).cameras).toEqual([camera]);
 });
 
 test('a tile that the server refuses does not hold back its neighbors', async () => {

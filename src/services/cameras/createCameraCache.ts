@@ -12,6 +12,7 @@ import type { Service, ServiceContext } from '../serviceContext';
 import { createStoredValue } from '../storage/storedValue';
 import { downloadTile, findAddedCameraIds } from './tileDownload';
 import { getNeighborhoodTileKeys, getRouteTileKeys, getTileKeysInAlertRange } from './tileGrid';
+import { createTileMemory } from './tileMemory';
 import { createTileStorage, type CachedTile } from './tileStorage';
 
 const DAY_MS = 24 * 3_600_000;
@@ -33,7 +34,7 @@ export interface CameraCache extends Service {
   loadTilesAround: (position: Coordinates) => Promise<void>;
   /** Downloads the tiles along a route and protects them from eviction. */
   setRoute: (route: CachedRoute | null) => void;
-  /** Downloads the tiles that are missing or a day old. */
+  /** Asks the server for changes to the tiles around the car, whatever their age. */
   refreshTiles: () => Promise<void>;
 }
 
@@ -47,15 +48,12 @@ export function createCameraCache(context: ServiceContext): CameraCache {
   );
   const refreshTask = createSyncTask(context, refreshDueTiles);
   const ageTimer = createTimer(context, checkTileAges);
-  const loadedTiles = new Map<string, CachedTile>();
-  const storageReads = new Map<string, Promise<void>>();
-  /** Tiles that a completed storage read did not find. */
-  const unstoredKeys = new Set<string>();
+  const memory = createTileMemory(tileStorage, publishState);
   let tiles: readonly CameraTile[] = [];
   /** The car's tile is first. */
   let neighborhoodKeys: string[] = [];
-  /** Includes the previous neighborhood, so that driving along a tile edge reloads nothing. */
-  let retainedKeys: string[] = [];
+  /** Tiles that the server has reported as changed, so they are due at any age. */
+  let invalidatedKeys = new Set<string>();
   let route: (CachedRoute & { setAtMs: number }) | null = null;
   let routeKeys: string[] = [];
   let uncheckedRouteKeys = new Set<string>();
@@ -65,21 +63,21 @@ export function createCameraCache(context: ServiceContext): CameraCache {
 
   /** Absolute, so that a time written under a clock that was set wrongly also expires. */
   const getElapsedMs = (timeMs: number): number => Math.abs(platform.device.getTimeMs() - timeMs);
-  const isDue = (cached: CachedTile | null | undefined): boolean =>
-    !cached || getElapsedMs(cached.checkedAtMs) >= REFRESH_AGE_MS;
+  const isDue = (key: string, cached: CachedTile | null | undefined): boolean =>
+    !cached || invalidatedKeys.has(key) || getElapsedMs(cached.checkedAtMs) >= REFRESH_AGE_MS;
 
   function getCoverage(): CameraState['coverage'] {
     const key = neighborhoodKeys[0] ?? '';
-    const cached = loadedTiles.get(key);
+    const cached = memory.getTile(key);
     if (!cached) {
       const canDownload = stores.device.getState().isOnline && !hasRefreshFailed;
-      return unstoredKeys.has(key) && !canDownload ? 'missing' : 'loading';
+      return memory.hasReadTile(key) && !canDownload ? 'missing' : 'loading';
     }
     return getElapsedMs(cached.checkedAtMs) > OUTDATED_AGE_MS ? 'outdated' : 'current';
   }
 
   function publishState(): void {
-    const nextTiles = [...loadedTiles.values()].map(({ tile }) => tile);
+    const nextTiles = memory.getAllTiles().map(({ tile }) => tile);
     if (nextTiles.length !== tiles.length || nextTiles.some((tile) => !tiles.includes(tile))) {
       tiles = nextTiles;
       const cameras = tiles.flatMap((tile) => tile.cameras);
@@ -89,50 +87,22 @@ export function createCameraCache(context: ServiceContext): CameraCache {
     }
   }
 
-  function retainTile(key: string, cached: CachedTile | null): void {
-    if (cached && retainedKeys.includes(key)) {
-      loadedTiles.set(key, cached);
-    }
-    publishState();
-  }
-
-  /** Reads one tile at a time, and each only once while it is retained. */
-  async function loadStoredTiles(keys: string[]): Promise<void> {
-    for (const key of keys) {
-      if (!storageReads.has(key) && retainedKeys.includes(key)) {
-        const read = tileStorage.readTile(key).then((stored) => {
-          if (!stored) {
-            unstoredKeys.add(key);
-          }
-          retainTile(key, loadedTiles.get(key) ?? stored);
-        });
-        storageReads.set(key, read);
-      }
-      await storageReads.get(key);
-    }
-  }
-
   function setNeighborhood(keys: string[]): void {
-    retainedKeys = [...keys, ...neighborhoodKeys];
+    const previousKeys = neighborhoodKeys;
     neighborhoodKeys = keys;
-    for (const key of [...loadedTiles.keys(), ...storageReads.keys()]) {
-      if (!retainedKeys.includes(key)) {
-        loadedTiles.delete(key);
-        storageReads.delete(key);
-        unstoredKeys.delete(key);
-      }
-    }
-    publishState();
+    // Keeping the previous neighborhood too, a drive along a tile edge reloads nothing.
+    memory.retainTiles([...keys, ...previousKeys]);
   }
 
   async function refreshTile(key: string): Promise<void> {
-    const cached = loadedTiles.get(key) ?? (await tileStorage.readTile(key));
-    retainTile(key, cached);
-    if (!isDue(cached)) {
+    await memory.loadTiles([key]);
+    const cached = memory.hasReadTile(key) ? memory.getTile(key) : await tileStorage.readTile(key);
+    if (!isDue(key, cached)) {
       return;
     }
-    const current = await downloadTile(context, key, cached);
-    retainTile(key, current);
+    const current = await downloadTile(context, key, cached ?? null);
+    invalidatedKeys.delete(key);
+    memory.setTile(key, current);
     if (route && current.tile !== cached?.tile) {
       route.onCamerasAdded(findAddedCameraIds(current.tile, cached?.tile, route.setAtMs));
     }
@@ -152,13 +122,13 @@ export function createCameraCache(context: ServiceContext): CameraCache {
   }
 
   function getDueKeys(): string[] {
-    const dueKeys = neighborhoodKeys.filter((key) => isDue(loadedTiles.get(key)));
+    const dueKeys = neighborhoodKeys.filter((key) => isDue(key, memory.getTile(key)));
     return [...dueKeys, ...uncheckedRouteKeys];
   }
 
   /** A tile that the server refuses does not hold back the others. */
   async function refreshDueTiles(): Promise<void> {
-    await loadStoredTiles(neighborhoodKeys);
+    await memory.loadTiles(neighborhoodKeys);
     const failedKeys = new Set<string>();
     const getNextKey = (): string | undefined => getDueKeys().find((key) => !failedKeys.has(key));
     for (let key = getNextKey(); key; key = getNextKey()) {
@@ -180,24 +150,23 @@ export function createCameraCache(context: ServiceContext): CameraCache {
   }
 
   /** Loads the stored neighbors too, which `refreshTask` alone would skip while offline. */
-  async function refreshTiles(): Promise<void> {
-    await loadStoredTiles(neighborhoodKeys);
+  async function requestRefresh(): Promise<void> {
+    await memory.loadTiles(neighborhoodKeys);
     await refreshTask.requestRun();
   }
 
   function checkTileAges(): void {
     ageTimer.schedule(AGE_CHECK_INTERVAL_MS);
-    // A storage read may have failed only temporarily.
-    unstoredKeys.forEach((key) => storageReads.delete(key));
+    memory.resetEmptyReads();
     publishState();
-    void refreshTiles();
+    void requestRefresh();
   }
 
   return {
     async start() {
       // The last neighborhood usually holds the first fix, which then finds its tile loaded.
       setNeighborhood((await storedNeighborhood.readValue().catch(() => null)) ?? []);
-      await loadStoredTiles(neighborhoodKeys.slice(0, 1));
+      await memory.loadTiles(neighborhoodKeys.slice(0, 1));
       unsubscribe = stores.device.subscribe(publishState);
       ageTimer.schedule(AGE_CHECK_INTERVAL_MS);
       refreshTask.start();
@@ -218,9 +187,9 @@ export function createCameraCache(context: ServiceContext): CameraCache {
         setNeighborhood(getNeighborhoodTileKeys(position));
         storedNeighborhood.writeValue(neighborhoodKeys).catch(reportStorageError);
       }
-      await loadStoredTiles(keysInRange);
+      await memory.loadTiles(keysInRange);
       if (hasChangedTile) {
-        void refreshTiles();
+        void requestRefresh();
       }
     },
     setRoute(nextRoute) {
@@ -231,9 +200,12 @@ export function createCameraCache(context: ServiceContext): CameraCache {
         routeKeys.filter((key) => uncheckedRouteKeys.has(key) || !previousKeys.includes(key)),
       );
       if (uncheckedRouteKeys.size > 0) {
-        void refreshTiles();
+        void requestRefresh();
       }
     },
-    refreshTiles,
+    refreshTiles() {
+      invalidatedKeys = new Set(neighborhoodKeys);
+      return requestRefresh();
+    },
   };
 }

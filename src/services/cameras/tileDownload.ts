@@ -1,23 +1,31 @@
 import type { CameraTile } from '../../types/api';
 import { readResponse } from '../api/apiClient';
+import { createTimer } from '../scheduling/timer';
 import type { ServiceContext } from '../serviceContext';
 import { cameraTileSchema } from './tileSchema';
 import type { CachedTile } from './tileStorage';
 
 const HTTP_NOT_MODIFIED = 304;
+/** Covers the body too, whose stall would otherwise block every later download. */
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** Downloads a tile. When `cached` is still current, the result holds the same `tile` object. */
 export async function downloadTile(
-  { api, platform }: ServiceContext,
+  context: ServiceContext,
   tileKey: string,
   cached: CachedTile | null,
 ): Promise<CachedTile> {
-  const call = api.GET('/cameras', {
+  const controller = new AbortController();
+  const timeoutTimer = createTimer(context, () => controller.abort());
+  timeoutTimer.schedule(DOWNLOAD_TIMEOUT_MS);
+  const call = context.api.GET('/cameras', {
     params: { query: { tile: tileKey } },
     headers: { 'If-None-Match': cached?.etag },
+    signal: controller.signal,
   });
   const response = (await call.catch(() => null))?.response;
-  const checkedAtMs = platform.device.getTimeMs();
+  timeoutTimer.cancel();
+  const checkedAtMs = context.platform.device.getTimeMs();
   if (cached && response?.status === HTTP_NOT_MODIFIED) {
     return { ...cached, checkedAtMs };
   }
