@@ -2,6 +2,7 @@ import type { Coordinates } from '../../types/geo';
 import { projectOntoSegments, type Projection } from '../geometry/polyline';
 import {
   getAngleDifferenceDeg,
+  getDistanceM,
   getMetersPerLonDegree,
   METERS_PER_DEGREE,
 } from '../geometry/spherical';
@@ -91,7 +92,12 @@ export function matchRoads(
 ): readonly RoadMatch[] {
   if (car.courseDeg === null) return [];
   // A stopped car repeats the same error, which is no new evidence.
-  if (car.drivenM === 0 && previousMatches.length > 0) return previousMatches;
+  const [previousBest] = previousMatches;
+  const isStopped =
+    car.drivenM === 0 &&
+    previousBest !== undefined &&
+    getDistanceM(previousBest.point, car.position) <= MAX_MATCH_DISTANCE_M;
+  if (isStopped) return previousMatches;
 
   const matches: RoadMatch[] = [];
   for (const road of roads) {

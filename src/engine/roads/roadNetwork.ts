@@ -32,6 +32,10 @@ export const approachMapSchema: z.ZodType<ApproachMap> = z.object({
   target_ids: createArraySchema<string>(),
 });
 
+export function getCellKey({ lat, lon }: Coordinates): string {
+  return `${Math.floor(lat * CELLS_PER_DEGREE)},${Math.floor(lon * CELLS_PER_DEGREE)}`;
+}
+
 /** The roads of one approach map. Each is decoded when the car first comes near it. */
 export interface RoadNetwork {
   findRoadsNear(position: Coordinates): readonly Road[];
@@ -97,8 +101,8 @@ export function createRoadNetwork(
   const getTargetIds = createLazyValue(() => new Set(map.target_ids));
 
   return {
-    findRoadsNear({ lat, lon }) {
-      const cellKey = `${Math.floor(lat * CELLS_PER_DEGREE)},${Math.floor(lon * CELLS_PER_DEGREE)}`;
+    findRoadsNear(position) {
+      const cellKey = getCellKey(position);
       return cellKey in map.cells ? getCellRoads(cellKey) : [];
     },
     hasTarget: (targetId) => getTargetIds().has(targetId),
