@@ -1,4 +1,4 @@
-import type { LocationFix } from '../types/geo';
+import type { Coordinates, LocationFix } from '../types/geo';
 import { detectTargets } from './alerts/detection';
 import {
   clearAlerts,
@@ -13,6 +13,7 @@ import {
   MAX_ESTIMATION_MS,
   type Localization,
 } from './estimation';
+import { containsPosition } from './geometry/bounds';
 import { getDistanceM } from './geometry/spherical';
 import { createMemory, restoreAlerts, type EngineMemory } from './memory';
 import {
@@ -109,6 +110,11 @@ function advanceCar(
   return { state: { ...state, car, alerts, section, sectionEntry }, effects };
 }
 
+function selectNearbySets(context: EngineContext, position: Coordinates): EngineContext {
+  const targetSets = context.targetSets.filter(({ bounds }) => containsPosition(bounds, position));
+  return { ...context, targetSets };
+}
+
 function applyFix(state: EngineState, fix: LocationFix, context: EngineContext): EngineUpdate {
   const motion = updateMotion(state.motion, fix);
   if (motion === state.motion || motion.fix !== fix) {
@@ -116,12 +122,13 @@ function applyFix(state: EngineState, fix: LocationFix, context: EngineContext):
   }
   const car = getMeasuredCarState(motion);
   const previousRoads = state.measured?.roads ?? INITIAL_ROAD_TRACKING;
-  const roads = updateRoadTracking(previousRoads, car, context.route, context.targetSets);
+  const nearby = selectNearbySets(context, fix);
+  const roads = updateRoadTracking(previousRoads, car, nearby.route, nearby.targetSets);
   // Estimates have already counted part of the distance since the previous fix.
   const drivenM = state.car?.isEstimated
     ? Math.min(car.drivenM, getDistanceM(state.car.position, car.position))
     : car.drivenM;
-  const update = advanceCar(state, { ...car, drivenM }, roads, context);
+  const update = advanceCar(state, { ...car, drivenM }, roads, nearby);
   const measured = { car, roads, section: update.state.section };
   const view = {
     ...state.view,
@@ -143,7 +150,8 @@ function applySignalLoss(state: EngineState, nowMs: number, context: EngineConte
   }
 
   const estimate = estimateLocalization(measured, car.timeMs, nowMs);
-  const update = advanceCar(state, estimate.car, estimate.roads, context);
+  const nearby = selectNearbySets(context, estimate.car.position);
+  const update = advanceCar(state, estimate.car, estimate.roads, nearby);
   if (!estimate.isOnRoad) return update;
   const { position, courseDeg } = estimate.car;
   const view = { ...state.view, position, courseDeg, isEstimated: true };

@@ -89,7 +89,7 @@ export function trackSection(
   const followed = tracking && followSection(tracking, car);
   if (followed) return followed;
   for (const set of targetSets) {
-    for (const section of set.getSections()) {
+    for (const section of set.sections) {
       const entered = enterSection(section, car, knownEntry);
       if (entered) return entered;
     }

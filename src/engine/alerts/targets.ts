@@ -1,10 +1,14 @@
 import type { AlertType } from '../../types/alerts';
 import type { Camera, CameraTile, EventType } from '../../types/api';
-import type { Coordinates } from '../../types/geo';
+import type { BoundingBox, Coordinates } from '../../types/geo';
+import { getBounds } from '../geometry/bounds';
 import { createGridIndex } from '../geometry/gridIndex';
 import { createPolyline, type Polyline } from '../geometry/polyline';
 import { createLazyValue } from '../memoize';
 import { createRoadNetwork, type ApproachMap, type RoadNetwork } from '../roads/roadNetwork';
+
+/** Covers the alert distance at any speed, and the way through a tunnel before it. */
+const RELEVANCE_RANGE_M = 5000;
 
 /** A camera or a road event. */
 export interface Target extends Coordinates {
@@ -24,18 +28,21 @@ export interface Section {
 
 /** The targets of one tile or of one event. Indexes are built on first use. */
 export interface TargetSet {
+  /** Outside this box the set is skipped. */
+  bounds: BoundingBox;
   /** Returns at least the targets within `radiusM`, of those that `network` does not place. */
   findUnmappedTargets(position: Coordinates, radiusM: number): readonly Target[];
   /** Returns at least the targets within `radiusM`. */
   findTargets(position: Coordinates, radiusM: number): readonly Target[];
-  getSections(): readonly Section[];
+  sections: readonly Section[];
   network: RoadNetwork | null;
 }
 
 function createTargetSet(
+  points: readonly Coordinates[],
   getTargets: () => readonly Target[],
+  sections: readonly Section[],
   approaches: ApproachMap | null,
-  getSections: () => readonly Section[],
 ): TargetSet {
   const getTargetsById = createLazyValue(() => {
     const targetsById = new Map<string, Target>();
@@ -48,9 +55,10 @@ function createTargetSet(
     network ? createGridIndex(getTargets().filter(({ id }) => !network.hasTarget(id))) : getIndex(),
   );
   return {
+    bounds: getBounds(points, RELEVANCE_RANGE_M),
     findUnmappedTargets: (position, radiusM) => getUnmappedIndex().findNear(position, radiusM),
     findTargets: (position, radiusM) => getIndex().findNear(position, radiusM),
-    getSections,
+    sections,
     network,
   };
 }
@@ -71,14 +79,13 @@ export function createCameraTargetSet(
   tile: Pick<CameraTile, 'cameras' | 'sections' | 'approaches'>,
 ): TargetSet {
   const getTargets = createLazyValue(() => tile.cameras.map(createCameraTarget));
-  const getSections = createLazyValue(() =>
-    tile.sections.map((section) => ({
-      id: section.id,
-      limitKmh: section.speed_limit_kmh,
-      polyline: createPolyline(section.polyline),
-    })),
-  );
-  return createTargetSet(getTargets, tile.approaches, getSections);
+  const sections = tile.sections.map((section) => ({
+    id: section.id,
+    limitKmh: section.speed_limit_kmh,
+    polyline: createPolyline(section.polyline),
+  }));
+  const points = [...tile.cameras, ...sections.flatMap(({ polyline }) => polyline.vertices)];
+  return createTargetSet(points, getTargets, sections, tile.approaches);
 }
 
 interface TargetEvent extends Coordinates {
@@ -91,9 +98,5 @@ interface TargetEvent extends Coordinates {
 export function createEventTargetSet(event: TargetEvent): TargetSet {
   const { id, type, lat, lon, traffic_heading_deg: headingDeg } = event;
   const targets = [{ id, type, isCamera: false, lat, lon, headingDeg, limitKmh: null }];
-  return createTargetSet(
-    () => targets,
-    event.approaches,
-    () => [],
-  );
+  return createTargetSet(targets, () => targets, [], event.approaches);
 }

@@ -3,9 +3,11 @@ import { getMetersPerLonDegree, METERS_PER_DEGREE } from './spherical';
 
 const CELLS_PER_DEGREE = 100;
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
+/** Up to this many items are cheaper to return than to look up. */
+const MAX_UNINDEXED_COUNT = 4;
 
 export interface GridIndex<Item> {
-  /** Returns the items of every cell that touches the square of `radiusM` around `position`. */
+  /** Returns at least the items within `radiusM` of `position`. */
   findNear(position: Coordinates, radiusM: number): readonly Item[];
 }
 
@@ -20,24 +22,20 @@ function getCellKey(row: number, column: number): number {
 /** A hash grid builds in one pass. A packed tree has to sort, which is slow without a JIT. */
 export function createGridIndex<Item extends Coordinates>(items: readonly Item[]): GridIndex<Item> {
   const cells = new Map<number, Item[]>();
-  let south = Infinity;
-  let north = -Infinity;
   for (const item of items) {
     const key = getCellKey(getCellNumber(item.lat), getCellNumber(item.lon));
     const cell = cells.get(key);
     if (cell) cell.push(item);
     else cells.set(key, [item]);
-    if (item.lat < south) south = item.lat;
-    if (item.lat > north) north = item.lat;
   }
 
   return {
     findNear({ lat, lon }, radiusM) {
+      if (items.length <= MAX_UNINDEXED_COUNT) return items;
       const latRadiusDeg = radiusM / METERS_PER_DEGREE;
-      if (lat + latRadiusDeg < south || lat - latRadiusDeg > north) return [];
       const lonRadiusDeg = Math.min(1, radiusM / getMetersPerLonDegree(lat));
-      const firstRow = getCellNumber(Math.max(south, lat - latRadiusDeg));
-      const lastRow = getCellNumber(Math.min(north, lat + latRadiusDeg));
+      const firstRow = getCellNumber(lat - latRadiusDeg);
+      const lastRow = getCellNumber(lat + latRadiusDeg);
       const firstColumn = getCellNumber(lon - lonRadiusDeg);
       const lastColumn = getCellNumber(lon + lonRadiusDeg);
       const nearItems: Item[] = [];
