@@ -39,6 +39,8 @@ module.exports = {
       displayName: 'react-native',
       preset: 'jest-expo',
       resolver: 'react-native-reanimated/jest/resolver',
+      // Metro bundles the sheet's source; its CommonJS build makes worklets capture all of React Native.
+      moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
       setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],
       testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
     },
