@@ -5,12 +5,13 @@ import { useWindowDimensions } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { Root } from '../../src/Root';
 import type { Services } from '../../src/services/createServices';
 import { simulatorStore } from '../simulator/simulatorStore';
 import { LockScreen } from './LockScreen';
 import { PermissionPrompt } from './PermissionPrompt';
-import { StatusBar } from './StatusBar';
+import { SystemBars } from './SystemBars';
 
 /** The limits of the media query in workbench.css, below which the phone fills the window. */
 const MIN_FRAMED_WINDOW = { width: 860, height: 560 };
@@ -37,8 +38,9 @@ export function Phone({ services }: { services: Services }): ReactNode {
           <Root services={services} insets={insets} />
         </main>
         {isInBackground && <LockScreen />}
-        {insets.top > 0 && <StatusBar height={insets.top} />}
-        {insets.bottom > 0 && <div className="home-indicator" />}
+        <ServicesContext value={services}>
+          <SystemBars insets={insets} />
+        </ServicesContext>
         <PermissionPrompt />
       </div>
     </div>

@@ -31,17 +31,13 @@
   outline: none;
 }
 
-/* White, blended by difference, is legible on every background. */
-.status-bar,
-.home-indicator {
+.system-bars {
   position: absolute;
-  color: white;
-  mix-blend-mode: difference;
+  inset: 0;
   pointer-events: none;
 }
 
 .status-bar {
-  inset: 0 0 auto;
   display: flex;
   align-items: center;
   justify-content: space-between;
@@ -58,6 +54,7 @@
 }
 
 .home-indicator {
+  position: absolute;
   bottom: 7px;
   left: calc(50% - 67px);
   width: 134px;

@@ -20,10 +20,10 @@ const LABEL_FONTS = ['Quicksand_700Bold', 'Nunito_700Bold', 'sans-serif'];
 /** Width in points at zoom 15, in drawing order. */
 const ROAD_WIDTHS = {
   service_road: 2,
-  minor_road: 5,
-  medium_road: 8,
-  major_road: 12,
-  highway: 15,
+  minor_road: 6,
+  medium_road: 9,
+  major_road: 13,
+  highway: 16,
 };
 
 function matchKind(...kinds: string[]): ExpressionSpecification {
@@ -127,7 +127,7 @@ function createLabelLayers(palette: MapPalette, language: Language): LayerSpecif
   const mainRoadKinds = ['highway', 'major_road', 'medium_road'];
   return [
     { ...createLayer('minor-labels', ['minor_road'], palette.label, lineLayout), minzoom: 15.5 },
-    { ...createLayer('park-labels', ['greenery'], palette.parkLabel, {}), minzoom: 13.5 },
+    { ...createLayer('park-labels', ['park_name'], palette.parkLabel, {}), minzoom: 13.5 },
     { ...createLayer('road-labels', mainRoadKinds, palette.label, lineLayout), minzoom: 13 },
     {
       ...createLayer('place-labels', ['district', 'town'], palette.label, {

@@ -8,7 +8,7 @@ import type { paths } from '../../src/types/openapi';
 
 interface LoadedMap {
   digest: string;
-  /** Nearest to the center of the map first. */
+  /** The first one is the center of the map. */
   main_road_positions: [Coordinates, ...Coordinates[]];
 }
 

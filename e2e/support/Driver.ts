@@ -86,6 +86,17 @@ export class Driver {
     return (await findCode())!;
   }
 
+  /** Keeps the requests whose path is `path` waiting until the returned function is called. */
+  async holdRequests(path: string) {
+    let releaseRequests!: () => void;
+    const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+    await this.page.route(
+      (url) => url.origin === this.server.apiUrl && url.pathname === path,
+      (route) => release.then(() => route.fallback()),
+    );
+    return releaseRequests;
+  }
+
   async setSimulatorState(state: Partial<SimulatorState>) {
     await this.page.evaluate((state) => void window.roadcue.simulatorStore.setState(state), state);
   }

@@ -5,12 +5,18 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createServerCommandStarter } from '../../dev/scripts/devCommands';
 import { waitUntilServing } from '../../dev/scripts/subprocess';
 import { DevServerClient } from '../../dev/simulator/DevServerClient';
+import type { Language } from '../../src/types/settings';
 import { Driver, type DriverOptions } from './Driver';
 import { findFreePort } from './ports';
 
 const SERVER_SETUP_TIMEOUT_MS = 180_000;
 
-interface TestFixtures {
+export interface TestOptions {
+  /** The default language of the drivers' phones. */
+  language: Language;
+}
+
+interface TestFixtures extends TestOptions {
   /** The real server on the demo town. Each test starts without events. */
   server: DevServerClient;
   /** Opens the app on a phone of its own. */
@@ -18,6 +24,8 @@ interface TestFixtures {
 }
 
 export const test = baseTest.extend<TestFixtures, { apiUrl: string }>({
+  language: ['en', { option: true }],
+
   apiUrl: [
     async ({}, provide) => {
       const startServerCommand = createServerCommandStarter({
@@ -44,10 +52,10 @@ export const test = baseTest.extend<TestFixtures, { apiUrl: string }>({
     await provide(server);
   },
 
-  openDriver: async ({ browser, server }, provide) => {
+  openDriver: async ({ browser, language, server }, provide) => {
     const drivers: Driver[] = [];
     await provide(async (options = {}) => {
-      const driver = await Driver.create(browser, server, options);
+      const driver = await Driver.create(browser, server, { language, ...options });
       drivers.push(driver);
       await driver.openApp(options.path);
       return driver;

@@ -20,7 +20,7 @@ router = APIRouter(prefix="/dev", include_in_schema=False)
 class LoadedMap(BaseModel):
     digest: str
     main_road_positions: list[Position]
-    """Nearest to the center of the map first."""
+    """The first one is the center of the map."""
 
 
 @router.get("/map")

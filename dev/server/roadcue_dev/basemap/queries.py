@@ -14,18 +14,17 @@ SELECT_TILE = text("""
 """)
 SELECT_MAIN_ROAD_POSITIONS = text("""
     WITH midpoints AS (
-        SELECT name, ST_LineInterpolatePoint(shape, 0.5) AS point
+        SELECT ST_Transform(ST_LineInterpolatePoint(shape, 0.5), 4326) AS point
         FROM basemap.features WHERE kind IN ('highway', 'major_road', 'medium_road')
     ), center AS (
-        SELECT ST_GeometricMedian(ST_Collect(point)) AS point FROM midpoints
-    ), nearest_by_road AS (
-        SELECT DISTINCT ON (name) ST_Transform(midpoints.point, 4326) AS point,
-            midpoints.point <-> center.point AS center_distance
-        FROM midpoints, center ORDER BY name, center_distance
+        SELECT point AS center FROM midpoints
+        ORDER BY point <-> (SELECT ST_GeometricMedian(ST_Collect(point)) FROM midpoints) LIMIT 1
     )
-    SELECT ST_Y(point) AS lat, ST_X(point) AS lon
-    FROM nearest_by_road ORDER BY center_distance LIMIT :count
+    SELECT ST_Y(point) AS lat, ST_X(point) AS lon FROM midpoints, center
+    WHERE ST_DWithin(point::geography, center::geography, :radius_m)
+    ORDER BY point = center DESC, md5(point::text) LIMIT :count
 """)
+CENTRAL_RADIUS_M = 1800
 
 
 async def render_tile(session: AsyncSession, zoom: int, x: int, y: int) -> bytes:
@@ -34,6 +33,8 @@ async def render_tile(session: AsyncSession, zoom: int, x: int, y: int) -> bytes
 
 
 async def find_main_road_positions(session: AsyncSession, count: int) -> list[Position]:
-    """Return one position on each of the `count` most central main roads, nearest first."""
-    rows = await session.execute(SELECT_MAIN_ROAD_POSITIONS, {"count": count})
+    """Return the most central main road position, then a fixed sample of those around it."""
+    rows = await session.execute(
+        SELECT_MAIN_ROAD_POSITIONS, {"count": count, "radius_m": CENTRAL_RADIUS_M}
+    )
     return [Position(lat=row.lat, lon=row.lon) for row in rows]

@@ -16,6 +16,9 @@ PROJECT_FEATURES = """
     SELECT kind, min_zoom, name, name_ru,
         ST_Transform(ST_SetSRID(wkb_hex::geometry, 4326), 3857) AS shape
     FROM raw_features;
+    INSERT INTO basemap.features
+    SELECT 'park_name', 13, name, name_ru, ST_PointOnSurface(shape)
+    FROM basemap.features WHERE kind = 'greenery' AND name IS NOT NULL;
     CREATE INDEX ON basemap.features USING gist (shape);
     CREATE INDEX ON basemap.features (min_zoom);
     ANALYZE basemap.features;
