@@ -2,6 +2,7 @@ import asyncio
 import email.policy
 import socket
 from contextlib import asynccontextmanager
+from unittest.mock import Mock
 
 import pytest
 from aiosmtpd.smtp import SMTP
@@ -20,9 +21,13 @@ class FakeMailbox:
         self.reply = reply
         self.envelopes = []
 
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802 (aiosmtpd's hook name)
+        envelope.rcpt_tos.append(address)
+        return self.reply
+
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
         self.envelopes.append(envelope)
-        return self.reply
+        return "250 OK"
 
 
 @pytest.fixture
@@ -36,9 +41,11 @@ def mailer(smtp_port):
 
 
 @asynccontextmanager
-async def serve_smtp(port, mailbox):
+async def serve_smtp(port, mailbox, **options):
     loop = asyncio.get_running_loop()
-    async with await loop.create_server(lambda: SMTP(mailbox, hostname="mx"), "127.0.0.1", port):
+    async with await loop.create_server(
+        lambda: SMTP(mailbox, hostname="mx", **options), "127.0.0.1", port
+    ):
         yield mailbox
 
 
@@ -62,11 +69,27 @@ async def test_unreachable_smtp_server_gives_a_clear_error(client):
     )
 
 
-async def test_refused_message_gives_a_clear_error(client, smtp_port):
-    async with serve_smtp(smtp_port, FakeMailbox("451 Try again later")):
+@pytest.mark.parametrize(
+    ("reply", "expected_error"),
+    [("451 Try later", (503, "mail_unavailable")), ("550 No such user", (422, "invalid_request"))],
+)
+async def test_refused_recipient_gives_a_clear_error(client, smtp_port, reply, expected_error):
+    async with serve_smtp(smtp_port, FakeMailbox(reply)):
         response = await client.post("/auth/code", json=CODE_REQUEST)
 
-    assert get_error(response) == (503, "mail_unavailable")
+    assert get_error(response) == expected_error
+
+
+async def test_password_is_never_sent_without_tls(app, client, smtp_port):
+    app.state.mailer = SmtpMailer(SecretStr(f"smtp://user:password@127.0.0.1:{smtp_port}"), SENDER)
+    authenticator = Mock()
+
+    async with serve_smtp(
+        smtp_port, FakeMailbox(), authenticator=authenticator, auth_require_tls=False
+    ):
+        await client.post("/auth/code", json=CODE_REQUEST)
+
+    authenticator.assert_not_called()
 
 
 async def test_silent_smtp_server_times_out(client, smtp_port, monkeypatch):

@@ -3,7 +3,7 @@
 import secrets
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roadcue.auth.ports import GoogleIdentity
@@ -13,7 +13,7 @@ from roadcue.users.models import Account
 
 async def resolve_email_account(session: AsyncSession, email: str, now: datetime) -> Account:
     await acquire_transaction_lock(session, f"email:{email}")
-    account = await session.scalar(select(Account).filter_by(email=email))
+    account = await find_account(session, Account.email == email)
     return account or await create_account(session, email, now)
 
 
@@ -21,7 +21,7 @@ async def resolve_google_account(
     session: AsyncSession, identity: GoogleIdentity, now: datetime
 ) -> Account:
     await acquire_transaction_lock(session, f"google:{identity.subject}")
-    account = await session.scalar(select(Account).filter_by(google_subject=identity.subject))
+    account = await find_account(session, Account.google_subject == identity.subject)
     if account is not None:
         return account
     if identity.email and identity.is_email_verified:
@@ -31,6 +31,11 @@ async def resolve_google_account(
         account = await create_account(session, None, now)
     account.google_subject = identity.subject
     return account
+
+
+async def find_account(session: AsyncSession, condition: ColumnElement[bool]) -> Account | None:
+    """Lock the matching account, so that it is not deleted before its session is stored."""
+    return await session.scalar(select(Account).where(condition).with_for_update(key_share=True))
 
 
 async def create_account(session: AsyncSession, email: str | None, now: datetime) -> Account:

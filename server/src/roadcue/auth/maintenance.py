@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roadcue.auth.models import LoginSession, RateLimitCounter, SignInCode
@@ -12,8 +12,14 @@ async def purge_expired_credentials(session: AsyncSession, now: datetime) -> int
     """Delete expired sessions, rate limit counters and codes, and return the row count."""
     connection = await session.connection()
     row_count = 0
-    # Requests lock rows of these tables in the same order.
     for model in (LoginSession, RateLimitCounter, SignInCode):
-        result = await connection.execute(delete(model).where(model.expires_at <= now))
+        key_columns = model.__table__.primary_key
+        # Waiting for a row that a request has locked could deadlock with it.
+        expired_keys = (
+            select(*key_columns).where(model.expires_at <= now).with_for_update(skip_locked=True)
+        )
+        result = await connection.execute(
+            delete(model).where(tuple_(*key_columns).in_(expired_keys))
+        )
         row_count += result.rowcount
     return row_count

@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy import func, select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roadcue.auth.rate_limits import create_retry_header
@@ -29,8 +30,8 @@ async def submit_report(
         event = await session.get_one(Event, receipt.event_id)
         require_unexpired(event, now)
         return event, receipt.report_outcome
-    if receipt or await session.get(Event, report.request_id):
-        raise ApiError(409, ErrorCode.INVALID_REQUEST, "request_id belongs to another write")
+    if receipt:
+        raise create_conflict_error()
 
     tapped_at = now - timedelta(seconds=report.age_s)
     validate_report(report, tapped_at, now)
@@ -51,6 +52,10 @@ async def submit_report(
         )
     )
     return event, outcome
+
+
+def create_conflict_error() -> ApiError:
+    return ApiError(409, ErrorCode.INVALID_REQUEST, "request_id belongs to another write")
 
 
 def validate_report(report: EventReport, tapped_at: datetime, now: datetime) -> None:
@@ -137,6 +142,9 @@ async def create_event(
     )
     event.approaches = await build_event_approaches(session, event)
     session.add(event)
-    await session.flush()
+    try:
+        await session.flush()
+    except IntegrityError:
+        raise create_conflict_error() from None
     await publish_event(session, event, "event.created")
     return event
