@@ -1,4 +1,5 @@
 import { movePosition } from '../src/engine/geometry/spherical';
+import { checkAccessibility } from './support/accessibility';
 import {
   addEventAhead,
   confirmDialog,
@@ -62,6 +63,7 @@ test('acceptance 7: the author sees Delete instead of the votes, and it removes 
   await getMarker(driver, 'hazard').click();
   await expect(getButton(driver, 'Delete')).toBeVisible();
   await expect(getButton(driver, /Still there|Not there/)).toHaveCount(0);
+  await checkAccessibility(driver.page, 'event detail');
   await getButton(driver, 'Delete').click();
   await confirmDialog(driver, 'Delete this event?', 'Delete');
 
@@ -101,6 +103,7 @@ test('acceptance 9: in airplane mode a cached camera alerts and the events are m
     driver.page.getByRole('status').filter({ hasText: 'last known events' }),
   ).toContainText('offline');
   await expect(driver.page.getByTestId('event-row')).toContainText('Road works');
+  await checkAccessibility(driver.page, 'events');
 });
 
 test('acceptance 11: the eleventh event in an hour shows the rate-limit message', async ({

@@ -11,6 +11,7 @@ import {
   type ReportFormValues,
 } from '../services/events/eventRules';
 import { useAppStore } from './useAppStore';
+import { useRequireAccount } from './useRequireAccount';
 import { useServices } from './useServices';
 
 const mapPointSchema = z.object({
@@ -30,6 +31,7 @@ interface ReportForm {
 
 export function useReportForm(onQueued: () => void): ReportForm {
   const { events, platform, stores } = useServices();
+  const requireAccount = useRequireAccount();
   const mapPoint = mapPointSchema.safeParse(useLocalSearchParams()).data;
   // The car moves on while the driver chooses, so the report keeps the position of the first tap.
   const [origin] = useState(stores.drive.getState);
@@ -55,6 +57,6 @@ export function useReportForm(onQueued: () => void): ReportForm {
     hasCourse: origin.courseDeg !== null,
     mapPointDistanceM: mapPoint && origin.position ? getDistanceM(origin.position, mapPoint) : null,
     isQueued,
-    submitReport: () => void submitForm(),
+    submitReport: () => requireAccount(submitForm),
   };
 }

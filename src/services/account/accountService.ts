@@ -71,6 +71,8 @@ export function createAccountService(
       await session.updateUser(await readResponse(api.PATCH('/me', { body: { nickname } })));
     },
     async signOut() {
+      // The keychain may have been locked at launch, and the token is needed to revoke it.
+      await session.restoreSession().catch(() => undefined);
       const credentials = session.getCredentials();
       if (credentials) {
         await tokenRevoker.revokeToken(credentials.token);

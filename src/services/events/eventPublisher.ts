@@ -5,6 +5,9 @@ import type { Service, ServiceContext } from '../serviceContext';
 import type { EventCache } from './eventCache';
 import { projectEvents } from './projectEvents';
 
+/** `setTimeout` fires at once for a delay over 24 days, which a reset phone clock can produce. */
+const MAX_EXPIRY_DELAY_MS = 60 * 60 * 1000;
+
 /** Keeps the event store equal to the cache plus the queue, and removes events as they expire. */
 export function createEventPublisher(
   context: ServiceContext,
@@ -29,8 +32,11 @@ export function createEventPublisher(
     });
     expiryTimer.cancel();
     if (projection.events.length > 0) {
-      const expiryTimesMs = projection.events.map((event) => Date.parse(event.expires_at));
-      expiryTimer.schedule(Math.min(...expiryTimesMs) - (phoneTimeMs + clockOffsetMs));
+      const serverTimeMs = phoneTimeMs + clockOffsetMs;
+      const delaysMs = projection.events.map(
+        (event) => Date.parse(event.expires_at) - serverTimeMs,
+      );
+      expiryTimer.schedule(Math.min(MAX_EXPIRY_DELAY_MS, ...delaysMs));
     }
     stores.events.setState(projection);
   }
