@@ -14,8 +14,8 @@
 .car {
   display: flex;
   position: relative;
-  flex: none;
-  width: 800px;
+  flex: 0 1 800px;
+  min-width: min(560px, 100%);
   height: 480px;
   contain: paint;
 }
@@ -29,7 +29,6 @@
   .car {
     position: absolute;
     inset: 0;
-    width: auto;
     height: auto;
   }
 }

@@ -1,4 +1,8 @@
+import { getDistanceM } from '../../src/engine/geometry/spherical';
 import type { DevServerClient, Report } from './DevServerClient';
+
+/** Keeps an event's marker from covering a camera's. */
+const MIN_CAMERA_DISTANCE_M = 300;
 
 export const SAMPLE_REPORTS = [
   { type: 'road_works', comment: 'Right lane closed for resurfacing' },
@@ -14,8 +18,12 @@ export async function seedEvents(server: DevServerClient): Promise<void> {
   if ((await server.fetchEvents(center)).length > 0) {
     return;
   }
+  const cameras = await server.fetchCameras(center);
+  const freePositions = positions.filter((position) =>
+    cameras.every((camera) => getDistanceM(camera, position) > MIN_CAMERA_DISTANCE_M),
+  );
   for (const [index, report] of SAMPLE_REPORTS.entries()) {
-    const position = positions[index];
+    const position = freePositions[index];
     if (position) {
       await server.reportEvent(`local-${index}@example.com`, { ...position, ...report });
     }

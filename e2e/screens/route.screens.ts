@@ -16,7 +16,6 @@ test('preview', async ({ openDriver, server }) => {
     type: 'closure',
     ...(await driver.getPoseAhead(60)),
   });
-  await page.getByRole('button', { name: texts.common.back }).click();
   await driver.openApp();
   await selectDestination(driver, 'Alderford Zoo');
   await expect(page.getByText(texts.route.preview.closure.title)).toBeVisible();

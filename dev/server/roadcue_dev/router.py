@@ -12,7 +12,7 @@ from roadcue.geo import Position
 from roadcue_dev.basemap.queries import find_main_road_positions, render_tile
 from roadcue_dev.mail_sink import Mail, MailSink
 
-MAIN_ROAD_POSITION_COUNT = 12
+MAIN_ROAD_POSITION_COUNT = 30
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 

@@ -35,8 +35,10 @@ FORESTS = [
     create_oval(2500, 2350, 950, 480, -40),
     create_oval(-1900, -2650, 1000, 470, -30),
     create_oval(2750, -1600, 950, 560, 50),
+    create_oval(1130, -1960, 260, 90, 30),
+    create_oval(-420, 2230, 300, 100, 10),
 ]
-UNBUILT_AREA = union_all([RIVERBANK, *PARKS.values()])
+UNBUILT_AREA = union_all([RIVERBANK, *PARKS.values(), *FORESTS])
 
 
 def add_areas(document: OsmDocument) -> None:

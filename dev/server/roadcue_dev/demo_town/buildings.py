@@ -8,7 +8,7 @@ from shapely import LineString, Point, Polygon, STRtree, get_parts, union_all
 
 from roadcue_dev.demo_town.areas import UNBUILT_AREA
 from roadcue_dev.demo_town.osm_document import Name, OsmDocument
-from roadcue_dev.demo_town.street_plan import RING_RADIUS_M, ROUNDABOUT_CENTER, Street
+from roadcue_dev.demo_town.street_plan import ROUNDABOUT_CENTER, SUBURB_RADIUS_M, Street
 
 RANDOM_SEED = 1
 ROAD_CLEARANCE_M = 15
@@ -24,7 +24,7 @@ def add_buildings(document: OsmDocument, streets: list[Street]) -> None:
     random = Random(RANDOM_SEED)
     roads = (street.line.buffer(ROAD_CLEARANCE_M) for street in streets)
     blocked_area = union_all([UNBUILT_AREA, ROUNDABOUT_CENTER.buffer(60), *roads])
-    buildable_area = Point(0, 0).buffer(RING_RADIUS_M).difference(blocked_area)
+    buildable_area = Point(0, 0).buffer(SUBURB_RADIUS_M + 100).difference(blocked_area)
     buildable_blocks = STRtree(get_parts(buildable_area))
     footprints: list[Polygon] = []
     house_numbers: dict[tuple[Name, int], Iterator[int]] = {}

@@ -40,9 +40,9 @@ ENFORCEMENTS = [
     Enforcement("traffic_signals", HARBOR_ROAD, (-1290, -460), (-1380, -460), None),
     Enforcement("average_speed", RING_ROAD, (450, -2000), (1950, -640), 90),
 ]
-# OSM has no tag for these, so they form a CSV source. Both lie on University Avenue.
-MOBILE_CAMERA_SPOTS = [(1300, 1000), (-1500, 1000)]
-MOBILE_CAMERA_LIMIT_KMH = 50
+# OSM has no tag for these, so they form a CSV source. Both lie on Harbor Road.
+MOBILE_CAMERA_SPOTS = [(-900, -460), (2900, -460)]
+MOBILE_CAMERA_LIMIT_KMH = 60
 
 
 def get_enforced_stretch(enforcement: Enforcement, streets: list[Street]) -> LineString:

@@ -8,6 +8,7 @@ from roadcue_dev.demo_town.areas import PARKS, RIVERBANK
 from roadcue_dev.demo_town.osm_document import Name, Tags
 
 RING_RADIUS_M = 2050
+SUBURB_RADIUS_M = 2480
 ROUNDABOUT_CENTER = Point(0, 1000)
 ROUNDABOUT_RADIUS_M = 34
 # Lines extend this far past the street that they end at, so that the two surely intersect.
@@ -15,6 +16,7 @@ OVERSHOOT_M = 5
 COUNTRY_ROAD_EXTENT_M = 3800
 
 RING_ROAD: Name = ("Ring Road", "Кольцевая дорога")
+SUBURB_ROAD: Name = ("Heath Drive", "Вересковый проезд")
 GRAND_AVENUE: Name = ("Grand Avenue", "Большой проспект")
 HARBOR_ROAD: Name = ("Harbor Road", "Портовое шоссе")
 UNIVERSITY_AVENUE: Name = ("University Avenue", "Университетский проспект")
@@ -117,6 +119,7 @@ def create_streets() -> list[Street]:
         *(create_street(name, line, "tertiary") for name, line in DIAGONAL_STREETS.items()),
     ]
     return [
+        create_street(SUBURB_ROAD, create_circle(Point(0, 0), SUBURB_RADIUS_M), "tertiary"),
         create_street(RING_ROAD, create_circle(Point(0, 0), RING_RADIUS_M), "trunk"),
         Street(
             ("Scholars Circle", "Площадь Учёных"),
@@ -143,7 +146,7 @@ def create_circle(center: Point, radius_m: float) -> LineString:
 def clip_street(street: Street) -> list[Street]:
     """Return the parts of `street` that lie where its class may run."""
     excluded_areas: list[Geometry] = [ROUNDABOUT_CENTER.buffer(ROUNDABOUT_RADIUS_M - OVERSHOOT_M)]
-    town_radius_m = RING_RADIUS_M + OVERSHOOT_M
+    town_radius_m = SUBURB_RADIUS_M + OVERSHOOT_M
     if street.tags["highway"] == "residential":
         excluded_areas += [RIVERBANK, *PARKS.values()]
         town_radius_m = RING_RADIUS_M - 100
