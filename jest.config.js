@@ -1,6 +1,7 @@
 /** Packages that ship only ES modules or that contain worklets, which Jest must transform. */
 const TRANSFORMED_PACKAGES = [
   '@gorhom/bottom-sheet',
+  '@iternio/react-native-auto-play',
   '@shopify/flash-list',
   'cheap-ruler',
   'fast-check',

@@ -9,3 +9,11 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // The test renderer has no native views, and the bottom sheet warns when its list has no view tag.
 Object.defineProperty(jest.requireActual('react-native'), 'findNodeHandle', { value: () => 1 });
+
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  },
+}));

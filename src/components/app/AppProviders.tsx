@@ -3,7 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { InsetsOverrideContext } from '../../contexts/InsetsOverrideContext';
 import { LanguageContext } from '../../contexts/LanguageContext';
@@ -24,23 +29,30 @@ export function AppProviders({ children }: AppProvidersProps): ReactElement {
     resolveLanguage(settings.language, systemLanguage),
   );
   const theme = useResolvedTheme(language);
-  const measuredInsets = useSafeAreaInsets();
   return (
     <QueryClientProvider client={queryClient}>
-      <SafeAreaInsetsContext value={use(InsetsOverrideContext) ?? measuredInsets}>
-        <LanguageContext value={language}>
-          <ThemeContext value={theme}>
-            <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
-            <GestureHandlerRootView
-              style={[styles.root, { backgroundColor: theme.colors.background }]}
-            >
-              {children}
-            </GestureHandlerRootView>
-          </ThemeContext>
-        </LanguageContext>
-      </SafeAreaInsetsContext>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <InsetsProvider>
+          <LanguageContext value={language}>
+            <ThemeContext value={theme}>
+              <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
+              <GestureHandlerRootView
+                style={[styles.root, { backgroundColor: theme.colors.background }]}
+              >
+                {children}
+              </GestureHandlerRootView>
+            </ThemeContext>
+          </LanguageContext>
+        </InsetsProvider>
+      </SafeAreaProvider>
     </QueryClientProvider>
   );
+}
+
+function InsetsProvider({ children }: AppProvidersProps): ReactElement {
+  const measuredInsets = useSafeAreaInsets();
+  const insets = use(InsetsOverrideContext) ?? measuredInsets;
+  return <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>;
 }
 
 const styles = StyleSheet.create({

@@ -34,3 +34,17 @@ test('a request without an answer times out', async () => {
 
   expect(await call).toBeInstanceOf(ConnectionError);
 });
+
+test('a body that stalls after the headers times out', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  const call = searchWithHandler(({ signal }) => {
+    const body = new ReadableStream({
+      start: (stream) => signal.addEventListener('abort', () => stream.error(signal.reason)),
+    });
+    return new Response(body);
+  }).catch((error) => error);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(await call).toBeInstanceOf(ConnectionError);
+});

@@ -4,7 +4,9 @@ import type { NetworkProvider } from '../../platform/network';
 import type { ErrorCode } from '../../types/api';
 import type { paths } from '../../types/openapi';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+const HEADERS_TIMEOUT_MS = 15_000;
+/** Enough for the largest camera tile on a 2G connection. */
+const BODY_TIMEOUT_MS = 60_000;
 
 export type ApiClient = Client<paths>;
 
@@ -49,10 +51,15 @@ export async function readResponse<Body>(
 async function sendWithTimeout(network: NetworkProvider, request: Request): Promise<Response> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  let timer = setTimeout(abortRequest, HEADERS_TIMEOUT_MS);
   request.signal.addEventListener('abort', abortRequest);
   try {
-    return await network.sendRequest(new Request(request, { signal: controller.signal }));
+    const response = await network.sendRequest(new Request(request, { signal: controller.signal }));
+    clearTimeout(timer);
+    timer = setTimeout(abortRequest, BODY_TIMEOUT_MS);
+    // The body is read here because it can stall after the headers, as when entering a tunnel.
+    const body = await response.text();
+    return new Response(body || null, { status: response.status, headers: response.headers });
   } finally {
     clearTimeout(timer);
   }
