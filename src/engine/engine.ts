@@ -1,4 +1,4 @@
-import type { Coordinates, LocationFix } from '../types/geo';
+import type { LocationFix } from '../types/geo';
 import { detectTargets } from './alerts/detection';
 import {
   clearAlerts,
@@ -7,13 +7,13 @@ import {
   updateAlerts,
   type AlertState,
 } from './alerts/lifecycle';
+import { selectNearbySets } from './alerts/targets';
 import {
   estimateLocalization,
   ESTIMATION_DELAY_MS,
   MAX_ESTIMATION_MS,
   type Localization,
 } from './estimation';
-import { containsPosition } from './geometry/bounds';
 import { getDistanceM } from './geometry/spherical';
 import { createMemory, restoreAlerts, type EngineMemory } from './memory';
 import {
@@ -28,6 +28,7 @@ import { INITIAL_ROAD_TRACKING, updateRoadTracking, type RoadTracking } from './
 import {
   getSectionProgress,
   trackSection,
+  updateSectionEntry,
   type SectionEntry,
   type SectionTracking,
 } from './sections';
@@ -79,15 +80,6 @@ export function createEngineState(memory: EngineMemory | null = null): EngineSta
   };
 }
 
-function getSectionEntry(state: EngineState, section: SectionTracking | null, car: CarState) {
-  // An estimate can leave a section before the car does, so only a fix discards the entry.
-  if (!section && car.isEstimated) return state.sectionEntry;
-  if (!section && state.car?.courseDeg == null) return state.sectionEntry;
-  if (section?.enteredAtMs == null) return null;
-  if (section.enteredAtMs === state.sectionEntry?.enteredAtMs) return state.sectionEntry;
-  return { sectionId: section.section.id, enteredAtMs: section.enteredAtMs };
-}
-
 /** Updates the alerts and the section for a new car state, measured or estimated. */
 function advanceCar(
   state: EngineState,
@@ -95,24 +87,20 @@ function advanceCar(
   roads: RoadTracking,
   { targetSets, enabledTypes }: EngineContext,
 ): EngineUpdate {
+  const nearbySets = selectNearbySets(targetSets, car.position);
   const rangeM = getDetectionRangeM(state.alerts, car);
-  const detections = detectTargets(targetSets, roads, car, rangeM).filter(({ target }) =>
+  const detections = detectTargets(nearbySets, roads, car, rangeM).filter(({ target }) =>
     enabledTypes.includes(target.type),
   );
   const { state: alerts, effects } = updateAlerts(state.alerts, detections, car);
   const section = enabledTypes.includes('average_speed')
-    ? trackSection(state.section, car, targetSets, state.sectionEntry)
+    ? trackSection(state.section, car, nearbySets, state.sectionEntry)
     : null;
-  const sectionEntry = getSectionEntry(state, section, car);
+  const sectionEntry = updateSectionEntry(state.sectionEntry, section, car);
   if (effects.length > 0 || sectionEntry !== state.sectionEntry) {
     effects.push({ type: 'save_memory', memory: createMemory(alerts, sectionEntry) });
   }
   return { state: { ...state, car, alerts, section, sectionEntry }, effects };
-}
-
-function selectNearbySets(context: EngineContext, position: Coordinates): EngineContext {
-  const targetSets = context.targetSets.filter(({ bounds }) => containsPosition(bounds, position));
-  return { ...context, targetSets };
 }
 
 function applyFix(state: EngineState, fix: LocationFix, context: EngineContext): EngineUpdate {
@@ -122,13 +110,12 @@ function applyFix(state: EngineState, fix: LocationFix, context: EngineContext):
   }
   const car = getMeasuredCarState(motion);
   const previousRoads = state.measured?.roads ?? INITIAL_ROAD_TRACKING;
-  const nearby = selectNearbySets(context, fix);
-  const roads = updateRoadTracking(previousRoads, car, nearby.route, nearby.targetSets);
+  const roads = updateRoadTracking(previousRoads, car, context.route, context.targetSets);
   // Estimates have already counted part of the distance since the previous fix.
   const drivenM = state.car?.isEstimated
     ? Math.min(car.drivenM, getDistanceM(state.car.position, car.position))
     : car.drivenM;
-  const update = advanceCar(state, { ...car, drivenM }, roads, nearby);
+  const update = advanceCar(state, { ...car, drivenM }, roads, context);
   const measured = { car, roads, section: update.state.section };
   const view = {
     ...state.view,
@@ -150,8 +137,7 @@ function applySignalLoss(state: EngineState, nowMs: number, context: EngineConte
   }
 
   const estimate = estimateLocalization(measured, car.timeMs, nowMs);
-  const nearby = selectNearbySets(context, estimate.car.position);
-  const update = advanceCar(state, estimate.car, estimate.roads, nearby);
+  const update = advanceCar(state, estimate.car, estimate.roads, context);
   if (!estimate.isOnRoad) return update;
   const { position, courseDeg } = estimate.car;
   const view = { ...state.view, position, courseDeg, isEstimated: true };

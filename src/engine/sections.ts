@@ -1,17 +1,24 @@
 import type { SectionProgress } from '../types/alerts';
 import type { Section, TargetSet } from './alerts/targets';
-import { findMinimum, projectOntoSegments, trackProgress } from './geometry/polyline';
+import {
+  findMinimum,
+  projectOntoSegments,
+  trackProgress,
+  type PolylinePoint,
+} from './geometry/polyline';
 import { getAngleDifferenceDeg, getDistanceM } from './geometry/spherical';
 import { KMH_PER_MPS, type CarState } from './motion';
 
 const MAX_ENTRY_DISTANCE_M = 20;
 const MAX_ENTRY_COURSE_DIFFERENCE_DEG = 30;
 const MAX_TRACKING_DISTANCE_M = 35;
+const MAX_TRACKING_COURSE_DIFFERENCE_DEG = 60;
 /** A car first seen within this distance of the start, plus its last step, has passed the start. */
 const START_MARGIN_M = 30;
 /** A car that joins midway could be on a bridge or a ramp until it has followed this far. */
 const JOIN_CONFIRMATION_M = 60;
 const MAX_OFF_SECTION_DISTANCE_M = 50;
+const MAX_KNOWN_ENTRY_AGE_MS = 30 * 60_000;
 /** Over a shorter time the average is dominated by position noise, so the speed stands in. */
 const MIN_AVERAGING_S = 5;
 
@@ -30,10 +37,14 @@ export interface SectionTracking {
   offSectionDistanceM: number;
 }
 
+function isAligned({ courseDeg }: CarState, point: PolylinePoint, maxAngleDeg: number): boolean {
+  return courseDeg !== null && getAngleDifferenceDeg(courseDeg, point.headingDeg) <= maxAngleDeg;
+}
+
 function findEntryOffsetM({ polyline }: Section, car: CarState): number | null {
-  const { position, courseDeg } = car;
+  const { position } = car;
   const [start] = polyline.vertices;
-  if (!start || courseDeg === null || getDistanceM(start, position) > polyline.lengthM) return null;
+  if (!start || getDistanceM(start, position) > polyline.lengthM) return null;
   const projections = projectOntoSegments(polyline, position, {
     maxDistanceM: MAX_ENTRY_DISTANCE_M,
   });
@@ -42,7 +53,7 @@ function findEntryOffsetM({ polyline }: Section, car: CarState): number | null {
     nearest !== null &&
     nearest.offsetM > 0 &&
     nearest.offsetM < polyline.lengthM &&
-    getAngleDifferenceDeg(courseDeg, nearest.headingDeg) <= MAX_ENTRY_COURSE_DIFFERENCE_DEG;
+    isAligned(car, nearest, MAX_ENTRY_COURSE_DIFFERENCE_DEG);
   return isInside ? nearest.offsetM : null;
 }
 
@@ -53,7 +64,10 @@ function enterSection(
 ): SectionTracking | null {
   const offsetM = findEntryOffsetM(section, car);
   if (offsetM === null) return null;
-  let enteredAtMs = knownEntry?.sectionId === section.id ? knownEntry.enteredAtMs : null;
+  const isEntryKnown =
+    knownEntry?.sectionId === section.id &&
+    Math.abs(car.timeMs - knownEntry.enteredAtMs) <= MAX_KNOWN_ENTRY_AGE_MS;
+  let enteredAtMs = isEntryKnown ? knownEntry.enteredAtMs : null;
   if (offsetM <= START_MARGIN_M + car.drivenM) {
     enteredAtMs = car.timeMs - (1000 * offsetM) / Math.max(1, car.speedMps);
   }
@@ -70,11 +84,11 @@ function followSection(tracking: SectionTracking, car: CarState): SectionTrackin
     drivenM,
     maxDistanceM: MAX_TRACKING_DISTANCE_M,
   });
-  if (progress && progress.offsetM < polyline.lengthM) {
-    return { ...tracking, offsetM: progress.offsetM, offSectionDistanceM: 0 };
+  if (progress && isAligned(car, progress, MAX_TRACKING_COURSE_DIFFERENCE_DEG)) {
+    const { offsetM } = progress;
+    return offsetM < polyline.lengthM ? { ...tracking, offsetM, offSectionDistanceM: 0 } : null;
   }
   const hasLeft =
-    progress !== null ||
     drivenM > Math.min(MAX_OFF_SECTION_DISTANCE_M, polyline.lengthM - tracking.offsetM);
   return hasLeft ? null : { ...tracking, offSectionDistanceM: drivenM };
 }
@@ -95,6 +109,19 @@ export function trackSection(
     }
   }
   return null;
+}
+
+/** Returns the same object while the entry is unchanged. */
+export function updateSectionEntry(
+  entry: SectionEntry | null,
+  tracking: SectionTracking | null,
+  car: CarState,
+): SectionEntry | null {
+  // Only a measured car with a course is known to be outside the section.
+  if (!tracking && (car.isEstimated || car.courseDeg === null)) return entry;
+  if (tracking?.enteredAtMs == null) return null;
+  if (tracking.enteredAtMs === entry?.enteredAtMs) return entry;
+  return { sectionId: tracking.section.id, enteredAtMs: tracking.enteredAtMs };
 }
 
 export function getSectionProgress(

@@ -16,9 +16,11 @@ const CLEAR_DELAY_MS = 2000;
 const CLEAR_DISTANCE_M = 15;
 const PASSED_REARM_DISTANCE_M = 100;
 /** A target that was left behind re-arms after both of these, or after the maximum age. */
-const LEFT_REARM_DELAY_MS = 120_000;
+const LEFT_REARM_DELAY_MS = 240_000;
 const LEFT_REARM_DISTANCE_M = 200;
 const MAX_INACTIVE_AGE_MS = 15 * 60_000;
+/** An approach from the opposite side is a new pass at once. */
+const MIN_OPPOSITE_PASS_ANGLE_DEG = 135;
 /** Nearer than this, the bearing to a target is mostly GPS noise. */
 const MIN_OPPOSITE_PASS_DISTANCE_M = 25;
 
@@ -157,7 +159,7 @@ export function updateAlerts(
     const isSamePass =
       earlier !== undefined &&
       (distanceM < MIN_OPPOSITE_PASS_DISTANCE_M ||
-        getAngleDifferenceDeg(bearingDeg, earlier.bearingDeg) <= 90);
+        getAngleDifferenceDeg(bearingDeg, earlier.bearingDeg) < MIN_OPPOSITE_PASS_ANGLE_DEG);
     if (isSamePass && earlier.isPassed) continue;
     if (earlier) inactive.splice(inactive.indexOf(earlier), 1);
 

@@ -1,7 +1,7 @@
 import type { AlertType } from '../../types/alerts';
 import type { Camera, CameraTile, EventType } from '../../types/api';
 import type { BoundingBox, Coordinates } from '../../types/geo';
-import { getBounds } from '../geometry/bounds';
+import { containsPosition, getBounds } from '../geometry/bounds';
 import { createGridIndex } from '../geometry/gridIndex';
 import { createPolyline, type Polyline } from '../geometry/polyline';
 import { createLazyValue } from '../memoize';
@@ -36,6 +36,10 @@ export interface TargetSet {
   findTargets(position: Coordinates, radiusM: number): readonly Target[];
   sections: readonly Section[];
   network: RoadNetwork | null;
+}
+
+export function selectNearbySets(sets: readonly TargetSet[], position: Coordinates): TargetSet[] {
+  return sets.filter(({ bounds }) => containsPosition(bounds, position));
 }
 
 function createTargetSet(

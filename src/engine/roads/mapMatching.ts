@@ -20,6 +20,8 @@ const ROAD_CHANGE_COST = 3;
 const ROAD_END_MARGIN_M = 30;
 /** Cost of receiving a fix underground. */
 const TUNNEL_COST = 1;
+/** Old evidence fades, or a small constant GPS bias would add up to certainty. */
+const COST_DECAY = 0.95;
 const MAX_COST = 12;
 const MAX_PLAUSIBLE_COST = 2;
 
@@ -104,7 +106,7 @@ export function matchRoads(
     const match = matchRoad(road, car, car.courseDeg);
     if (!match) continue;
     const pathCosts = previousMatches.map(
-      (previous) => previous.cost + getTransitionCost(previous, match, car.drivenM),
+      (previous) => COST_DECAY * previous.cost + getTransitionCost(previous, match, car.drivenM),
     );
     if (pathCosts.length > 0) match.cost += Math.min(...pathCosts);
     matches.push(match);

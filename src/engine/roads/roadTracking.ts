@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../types/geo';
-import type { TargetSet } from '../alerts/targets';
+import { selectNearbySets, type TargetSet } from '../alerts/targets';
 import { trackProgress, type PolylinePoint } from '../geometry/polyline';
 import { getDistanceM } from '../geometry/spherical';
 import type { CarState } from '../motion';
@@ -42,7 +42,7 @@ function trackNetworks(
   targetSets: readonly TargetSet[],
 ): RoadTracking['networks'] {
   const networks = new Map<TargetSet, NetworkTracking>();
-  for (const set of targetSets) {
+  for (const set of selectNearbySets(targetSets, car.position)) {
     const roads = set.network?.findRoadsNear(car.position);
     if (!roads?.length) continue;
     const tracking = previous.get(set);
@@ -54,6 +54,7 @@ function trackNetworks(
 }
 
 function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
+  if (first === second) return true;
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 

@@ -1,5 +1,5 @@
 import type { Route } from '../../types/api';
-import type { Target, TargetSet } from '../alerts/targets';
+import { selectNearbySets, type Target, type TargetSet } from '../alerts/targets';
 import {
   createPolyline,
   findMinimum,
@@ -71,7 +71,7 @@ export function createRouteRoads(route: AlertRoute, targetSets: readonly TargetS
   function findMarks(startM: number): RoadMark[] {
     const start = getPointAt(route.polyline, startM);
     if (!start) return [];
-    return targetSets
+    return selectNearbySets(targetSets, start)
       .flatMap((set) => set.findTargets(start, PART_LENGTH_M + MAX_LISTED_TARGET_DISTANCE_M))
       .flatMap((target) => {
         const offsetM = findTargetOffsetM(route, target, startM);

@@ -15,7 +15,7 @@ MAX_PARALLEL_ANGLE_DEG = 65
 MAX_AIM_ANGLE_DEG = 20
 MAX_HEADING_DIFFERENCE_DEG = 55
 # The alert distance at a high speed for the road's rank.
-AIM_RANGES_M = np.array([1600, 1400, 1100, 1000, 800, 600, 400])
+AIM_RANGES_M = np.array([1800, 1600, 1300, 1200, 1100, 1000, 600])
 
 
 def find_parallel_edges(segments: SegmentIndex, approach_edges: Collection[Edge]) -> set[Edge]:
@@ -44,9 +44,10 @@ def find_aimed_edges(
         courses_deg = segments.headings_deg[indexes]
         bearings_deg = get_headings_deg(segments.starts[indexes], point)
         is_match = get_angle_differences_deg(courses_deg, bearings_deg) <= MAX_AIM_ANGLE_DEG
-        is_match &= np.hypot(*(segments.ends[indexes] - point).T) <= ranges_m[indexes]
         if heading_deg is not None:
             differences_deg = get_angle_differences_deg(courses_deg, heading_deg)
             is_match &= differences_deg <= MAX_HEADING_DIFFERENCE_DEG
-        is_aimed[indexes[is_match]] = True
+        indexes = indexes[is_match]
+        distances_m = shapely.distance(segments.lines[indexes], shapely.Point(point))
+        is_aimed[indexes[distances_m <= ranges_m[indexes]]] = True
     return {segments.get_edge(index) for index in np.flatnonzero(is_aimed).tolist()}

@@ -1,6 +1,6 @@
 """Import of the drivable roads of an OSM file."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from itertools import batched, groupby
 from pathlib import Path
 
@@ -26,7 +26,7 @@ RANKS_BY_HIGHWAY = {
 INSERT_BATCH_SIZE = 5000
 
 
-def get_driving_direction(tags: TagList) -> int:
+def get_driving_direction(tags: TagList | Mapping[str, str]) -> int:
     """Return 1 or -1 for a way that is driven only along or against its nodes, else 0."""
     oneway = tags.get("oneway")
     if oneway is None:

@@ -59,7 +59,7 @@ def place_marks(snaps_by_target: Sequence[Sequence[Snap]]) -> dict[Edge, list[Ma
 def find_approach_edges(marks_by_edge: Mapping[Edge, Sequence[Mark]]) -> set[Edge]:
     """Return the edges from which a car that keeps going reaches a mark within its range."""
     tie_breakers = count()
-    # Each entry holds the range that is used up at the start of its edge, as a negative reserve.
+    # Entries are ordered by how far the start of their edge lies beyond the mark's range.
     queue = [
         (mark.offset_m - get_range_m(mark), next(tie_breakers), edge)
         for edge, marks in marks_by_edge.items()

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
-from numpy.typing import ArrayLike, NDArray
+from numpy.typing import NDArray
 
 from roadcue.geo import METERS_PER_DEGREE
 
@@ -34,5 +34,5 @@ def get_headings_deg(starts: Floats, ends: Floats) -> Floats:
     return np.asarray(np.degrees(np.arctan2(east_m, north_m)) % 360)
 
 
-def get_angle_differences_deg(first_deg: ArrayLike, second_deg: ArrayLike) -> Floats:
-    return np.asarray(np.abs((np.subtract(first_deg, second_deg) + 180) % 360 - 180))
+def get_angle_differences_deg(first_deg: Floats, second_deg: Floats | float) -> Floats:
+    return np.asarray(np.abs((first_deg - second_deg + 180) % 360 - 180))

@@ -19,9 +19,9 @@ class SegmentIndex:
         self.edges = edges
         self.edge_indexes = edge_indexes[:-1][is_segment]
         self.starts = points[:-1][is_segment]
-        self.ends = points[1:][is_segment]
-        self.headings_deg = get_headings_deg(self.starts, self.ends)
-        self.lines = np.asarray(shapely.linestrings(np.stack([self.starts, self.ends], axis=1)))
+        ends = points[1:][is_segment]
+        self.headings_deg = get_headings_deg(self.starts, ends)
+        self.lines = np.asarray(shapely.linestrings(np.stack([self.starts, ends], axis=1)))
         self.tree = shapely.STRtree(self.lines)
 
     def get_edge(self, segment_index: int) -> Edge:
