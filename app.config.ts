@@ -7,6 +7,7 @@ import { version } from './package.json';
 import { PURPOSE_STRINGS } from './plugins/purposeStrings';
 import { readBuildSettings } from './plugins/readBuildSettings';
 import { withAndroidAuto } from './plugins/withAndroidAuto';
+import { withBackgroundModes } from './plugins/withBackgroundModes';
 import { withCarPlay } from './plugins/withCarPlay';
 import { withMapKit } from './plugins/withMapKit';
 import { withStorageSize } from './plugins/withStorageSize';
@@ -23,7 +24,7 @@ const googleSchemes = settings.googleIosClientId
   ? [settings.googleIosClientId.split('.').reverse().join('.')]
   : [];
 
-const config: ExpoConfig = {
+let config: ExpoConfig = {
   name: 'Roadcue',
   slug: 'roadcue',
   scheme: 'roadcue',
@@ -40,7 +41,7 @@ const config: ExpoConfig = {
     scheme: googleSchemes,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { ...PURPOSE_STRINGS.en, UIBackgroundModes: ['audio', 'location'] },
+    infoPlist: { ...PURPOSE_STRINGS.en },
   },
   android: {
     package: APPLICATION_ID,
@@ -113,4 +114,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withStorageSize(withMapKit(withCarPlay(withAndroidAuto(config))), { sizeMb: 128 });
+// Plugins that are applied here edit the native files after those in `config.plugins`.
+config = withAndroidAuto(config);
+config = withBackgroundModes(config, ['audio', 'location']);
+config = withCarPlay(config);
+config = withMapKit(config);
+config = withStorageSize(config, { sizeMb: 128 });
+
+export default config;

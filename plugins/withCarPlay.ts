@@ -29,6 +29,7 @@ const SCENE_MANIFEST = {
 const LAUNCH_ANCHOR = '  public override func application(';
 const RETURN_ANCHOR =
   '    return super.application(application, didFinishLaunchingWithOptions: launchOptions)';
+const DELEGATE_ANCHOR = '  override func sourceURL(';
 
 const ROOT_VIEW_METHOD = `  // Called by react-native-auto-play, which finds it by selector.
   @objc func getRootViewForAutoplay(moduleName: String, initialProperties: [String: Any]?) -> UIView? {
@@ -53,6 +54,15 @@ const HOST_STARTUP = `    // A launch by CarPlay or by a location event connects
     }
 `;
 
+const SPLASH_EXCLUSION = `  // The default covers every root view with the splash screen, which only the phone's root hides.
+  override func customize(_ rootView: UIView) {
+    if (rootView as? RCTSurfaceHostingProxyRootView)?.moduleName != "AutoPlayRoot" {
+      super.customize(rootView)
+    }
+  }
+
+`;
+
 /** Adds the CarPlay scene and entitlement, and runs JavaScript in a launch without a phone scene. */
 export const withCarPlay: ConfigPlugin = (config) => {
   config = withEntitlementsPlist(config, (entitlements) => {
@@ -64,8 +74,10 @@ export const withCarPlay: ConfigPlugin = (config) => {
     return infoPlist;
   });
   return withAppDelegate(config, (appDelegate) => {
-    const contents = insertText(appDelegate.modResults.contents, LAUNCH_ANCHOR, ROOT_VIEW_METHOD);
-    appDelegate.modResults.contents = insertText(contents, RETURN_ANCHOR, HOST_STARTUP);
+    let { contents } = appDelegate.modResults;
+    contents = insertText(contents, LAUNCH_ANCHOR, ROOT_VIEW_METHOD);
+    contents = insertText(contents, RETURN_ANCHOR, HOST_STARTUP);
+    appDelegate.modResults.contents = insertText(contents, DELEGATE_ANCHOR, SPLASH_EXCLUSION);
     return appDelegate;
   });
 };

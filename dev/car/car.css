@@ -7,7 +7,11 @@
   background: #000;
   color: var(--car-foreground);
   font:
-    500 18px system-ui,
+    500 18px -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   font-variant-numeric: tabular-nums;
   user-select: none;
@@ -90,6 +94,7 @@
   min-width: 52px;
   height: 52px;
   border-radius: 26px;
+  background: var(--car-surfaceInset);
   font-weight: 700;
 }
 

@@ -47,7 +47,7 @@ export async function captureScreen(driver: Driver, name: string, options: Captu
   }
 }
 
-async function waitUntilDrawn(page: Page) {
+export async function waitUntilDrawn(page: Page) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await expect(page.locator('.map-container[aria-busy]:visible')).toHaveCount(0);
 }
