@@ -6,7 +6,8 @@ import { InsetsOverrideContext } from './contexts/InsetsOverrideContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import type { Services } from './services/createServices';
 
-const routeModules = require.context('../app');
+// One element for every render: a re-render of ExpoRoot rebuilds the routes and resets navigation.
+const ROUTER = <ExpoRoot context={require.context('../app')} />;
 
 interface RootProps {
   services: Services;
@@ -17,9 +18,7 @@ interface RootProps {
 export function Root({ services, insets }: RootProps): ReactElement {
   return (
     <ServicesContext value={services}>
-      <InsetsOverrideContext value={insets}>
-        <ExpoRoot context={routeModules} />
-      </InsetsOverrideContext>
+      <InsetsOverrideContext value={insets}>{ROUTER}</InsetsOverrideContext>
     </ServicesContext>
   );
 }
