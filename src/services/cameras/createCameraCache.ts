@@ -28,8 +28,8 @@ interface CachedRoute {
 
 /** Keeps the car's tile and its neighbors in memory, and every downloaded tile in storage. */
 export interface CameraCache extends Service {
-  /** The array is replaced only when a tile changes. */
-  getTiles: () => readonly CameraTile[];
+  /** The loaded tiles in alert range of the position last given to `loadTilesAround`. */
+  getTilesInRange: () => CameraTile[];
   /** Resolves when the stored tiles in alert range are in memory. It never waits for the network. */
   loadTilesAround: (position: Coordinates) => Promise<void>;
   /** Downloads the tiles along a route and protects them from eviction. */
@@ -50,6 +50,7 @@ export function createCameraCache(context: ServiceContext): CameraCache {
   const ageTimer = createTimer(context, checkTileAges);
   const memory = createTileMemory(tileStorage, publishState);
   let tiles: readonly CameraTile[] = [];
+  let keysInRange: string[] = [];
   /** The car's tile is first. */
   let neighborhoodKeys: string[] = [];
   /** Tiles that the server has reported as changed, so they are due at any age. */
@@ -179,9 +180,9 @@ export function createCameraCache(context: ServiceContext): CameraCache {
       neighborhoodKeys = [];
       uncheckedRouteKeys.clear();
     },
-    getTiles: () => tiles,
+    getTilesInRange: () => keysInRange.flatMap((key) => memory.getTile(key)?.tile ?? []),
     async loadTilesAround(position) {
-      const keysInRange = getTileKeysInAlertRange(position);
+      keysInRange = getTileKeysInAlertRange(position);
       const hasChangedTile = keysInRange[0] !== neighborhoodKeys[0];
       if (hasChangedTile) {
         setNeighborhood(getNeighborhoodTileKeys(position));

@@ -22,10 +22,13 @@ const sectionSchema = z.object({
   polyline: z.array(z.tuple([z.number(), z.number()])),
 });
 
-export const cameraTileSchema: z.ZodType<CameraTile> = z.object({
-  tile: z.string(),
-  version: z.string(),
-  cameras: z.array(cameraSchema),
-  sections: z.array(sectionSchema),
-  approaches: approachMapSchema.nullable(),
-});
+/** Compiled, because checking a dense tile would otherwise take longer than parsing it. */
+export const cameraTileSchema: z.ZodType<CameraTile> = z.compile(
+  z.object({
+    tile: z.string(),
+    version: z.string(),
+    cameras: z.array(cameraSchema),
+    sections: z.array(sectionSchema),
+    approaches: approachMapSchema.nullable(),
+  }),
+);

@@ -93,6 +93,8 @@ export function createTileStorage({ platform: { storage, device } }: ServiceCont
     },
 
     async writeTile(tileKey, { tile, etag, checkedAtMs }, priorityKeys) {
+      // Reading first also yields the thread between the tile's parsing and its serialization.
+      const storedManifests = await readManifests();
       const text = JSON.stringify(tile);
       const writeId = device.createUuid();
       const rowKeys = Array.from(
@@ -100,7 +102,6 @@ export function createTileStorage({ platform: { storage, device } }: ServiceCont
         (_, index) => `${ROW_PREFIX}${writeId}:${index}:v1`,
       );
       const manifest = { tileKey, etag, checkedAtMs, characterCount: text.length, rowKeys };
-      const storedManifests = await readManifests();
       const otherManifests = storedManifests.filter((stored) => stored.tileKey !== tileKey);
       const retainedManifests = selectWithinLimit([manifest, ...otherManifests], priorityKeys);
       if (!retainedManifests.includes(manifest)) {

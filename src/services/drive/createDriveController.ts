@@ -46,7 +46,7 @@ export function createDriveController(
     const { toleranceKmh, enabledTypes } = stores.settings.getState();
     const { state, effects } = updateEngine(engineState, input, {
       targetSets: selectTargetSets(
-        cameraCache.getTiles(),
+        cameraCache.getTilesInRange(),
         stores.events.getState(),
         platform.device.getTimeMs(),
       ),

@@ -56,7 +56,8 @@ export const routeSchema = z.object({
   steps: z.array(stepSchema).min(1),
 });
 
-export const routeListSchema = z.object({ routes: z.tuple([routeSchema], routeSchema) });
+/** Compiled, because long routes have tens of thousands of points to check. */
+export const routeListSchema = z.compile(z.object({ routes: z.tuple([routeSchema], routeSchema) }));
 
 export const destinationSchema: z.ZodType<Destination> = positionSchema.extend({
   name: z.string(),
