@@ -1,5 +1,6 @@
 import pytest
 
+from roadcue.places.candidates import MIN_NEARBY_CANDIDATE_COUNT
 from roadcue.places.schemas import MAX_QUERY_LENGTH
 from roadcue.places.service import MAX_RESULT_COUNT
 
@@ -101,6 +102,20 @@ async def test_result_count_is_limited(osm, search):
         add_cafe(osm, (index * 500, 0), "Bean")
 
     assert len(await search("bean")) == MAX_RESULT_COUNT
+
+
+async def test_first_letter_finds_a_far_city_among_many_near_matches(osm, search):
+    for index in range(MIN_NEARBY_CANDIDATE_COUNT):
+        add_cafe(osm, (index * 10, 0), f"Kiosk {index}")
+    osm.add_node((30_000, 0), {"place": "city", "name": "Kazan", "population": "1300000"})
+
+    assert (await search("k"))[0]["name"] == "Kazan"
+
+
+async def test_first_letter_finds_a_far_place_when_none_is_near(osm, search):
+    add_cafe(osm, (30_000, 0), "Kiosk")
+
+    assert list_values(await search("k"), "name") == ["Kiosk"]
 
 
 async def test_text_without_a_match_finds_nothing(osm, search):

@@ -10,12 +10,15 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roadcue.geo import METERS_PER_DEGREE, Position
+from roadcue.places.area_terms import list_nearby_area_terms
 from roadcue.places.models import IndexedPlace
 from roadcue.places.query import Token, TokenKind
 from roadcue.places.schemas import PlaceCategory
 from roadcue.places.terms import CONTEXT_MARK, quote_term
 
 MAX_CANDIDATE_COUNT = 80
+MIN_NEARBY_CANDIDATE_COUNT = 20
+MAX_BROAD_WORD_LENGTH = 2
 # The distance cost is DISTANCE_WEIGHT * ln(1 + distance / DISTANCE_UNIT_M).
 DISTANCE_WEIGHT = 0.25
 DISTANCE_UNIT_M = 2_000
@@ -23,6 +26,12 @@ DISTANCE_UNIT_M = 2_000
 NAME_TERM_COST = 0.15
 WHOLE_TERM_BONUS = 0.45
 STREET_BONUS = 0.5
+
+CANDIDATE_COLUMNS = select(
+    *(IndexedPlace.id, IndexedPlace.name, IndexedPlace.address, IndexedPlace.category),
+    *(IndexedPlace.lat, IndexedPlace.lon, IndexedPlace.importance, IndexedPlace.aliases),
+    func.tsvector_to_array(IndexedPlace.search_vector),
+)
 
 
 class Candidate(NamedTuple):
@@ -38,6 +47,31 @@ class Candidate(NamedTuple):
 
 
 async def find_candidates(
+    session: AsyncSession,
+    tokens: Sequence[Token],
+    position: Position | None,
+    omitted_word_count: int,
+) -> list[Candidate]:
+    required_tokens = select_required_tokens(tokens)
+    filter_query = create_filter_query(required_tokens, len(required_tokens) - omitted_word_count)
+    if is_broad_query(tokens):
+        area_query = join_queries("|", map(quote_term, list_nearby_area_terms(position)))
+        nearby_query = join_queries("&", (filter_query, area_query))
+        candidates = await fetch_best_matches(session, tokens, nearby_query, position)
+        if len(candidates) >= MIN_NEARBY_CANDIDATE_COUNT:
+            return candidates
+    return await fetch_best_matches(session, tokens, filter_query, position)
+
+
+def is_broad_query(tokens: Sequence[Token]) -> bool:
+    """Tell whether the query is just begun, like "ул. Т", and so matches much of the map."""
+    return bool(tokens[-1].costs_by_prefix) and all(
+        token.kind is not TokenKind.WORD or len(token.term) <= MAX_BROAD_WORD_LENGTH
+        for token in tokens
+    )
+
+
+async def fetch_best_matches(
     session: AsyncSession, tokens: Sequence[Token], filter_query: str, position: Position | None
 ) -> list[Candidate]:
     cost: ColumnElement[float] = -IndexedPlace.importance
@@ -49,16 +83,14 @@ async def find_candidates(
         cost -= case((match_query(whole_term_query), WHOLE_TERM_BONUS), else_=0.0)
     if any(token.kind is TokenKind.NUMBER for token in tokens):
         cost -= case((IndexedPlace.category == PlaceCategory.STREET, STREET_BONUS), else_=0.0)
-    rows = await session.execute(
-        select(
-            *(IndexedPlace.id, IndexedPlace.name, IndexedPlace.address, IndexedPlace.category),
-            *(IndexedPlace.lat, IndexedPlace.lon, IndexedPlace.importance, IndexedPlace.aliases),
-            func.tsvector_to_array(IndexedPlace.search_vector),
-        )
+    # Sorting ids alone keeps PostgreSQL from building the wide columns for every match.
+    best_ids = (
+        select(IndexedPlace.id)
         .where(match_query(filter_query))
         .order_by(cost)
         .limit(MAX_CANDIDATE_COUNT)
     )
+    rows = await session.execute(CANDIDATE_COLUMNS.where(IndexedPlace.id.in_(best_ids)))
     return [Candidate(*row) for row in rows]
 
 

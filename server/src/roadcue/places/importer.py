@@ -7,6 +7,7 @@ from rich.progress import Progress
 from sqlalchemy import delete, func, insert, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from roadcue.places.area_terms import get_area_term
 from roadcue.places.index_builder import (
     PlaceEntry,
     collect_aliases,
@@ -53,6 +54,7 @@ async def import_places(
 def create_place_row(place_id: int, entry: PlaceEntry) -> Row:
     aliases = collect_aliases(entry.names)
     search_terms = collect_search_terms(aliases, entry.context_names)
+    search_terms.add(get_area_term(entry.feature.lat, entry.feature.lon, entry.importance))
     return {
         "id": place_id,
         "lat": entry.feature.lat,

@@ -23,7 +23,7 @@ class IndexedPlace(Base):
     address: Mapped[str]
     # Each name of the place, as terms separated by spaces.
     aliases: Mapped[list[str]] = mapped_column(ARRAY(Text))
-    # The terms of the aliases, and marked terms of the place's surroundings.
+    # The terms of the aliases, marked terms of the place's surroundings, and its area term.
     search_vector: Mapped[str] = mapped_column(TSVECTOR)
 
 

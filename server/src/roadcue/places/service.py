@@ -10,13 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roadcue.geo import Position, get_distance_m
 from roadcue.maps.service import require_map_id
-from roadcue.places.candidates import (
-    DISTANCE_UNIT_M,
-    DISTANCE_WEIGHT,
-    create_filter_query,
-    find_candidates,
-    select_required_tokens,
-)
+from roadcue.places.candidates import DISTANCE_UNIT_M, DISTANCE_WEIGHT, find_candidates
 from roadcue.places.coordinates import format_position, parse_position
 from roadcue.places.models import House
 from roadcue.places.query import Token, TokenKind, parse_query
@@ -101,9 +95,7 @@ async def find_results(
     *,
     omitted_word_count: int = 0,
 ) -> list[Result]:
-    required_tokens = select_required_tokens(tokens)
-    filter_query = create_filter_query(required_tokens, len(required_tokens) - omitted_word_count)
-    candidates = await find_candidates(session, tokens, filter_query, position)
+    candidates = await find_candidates(session, tokens, position, omitted_word_count)
     matcher = QueryMatcher(tokens)
     matches = [matcher.match_candidate(candidate) for candidate in candidates]
     return [*await find_house_results(session, matches), *map(create_place_result, matches)]

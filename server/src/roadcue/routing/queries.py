@@ -1,5 +1,6 @@
 """Database queries for the closures, cameras and events that concern a route."""
 
+import math
 from collections.abc import Sequence
 from datetime import datetime
 
@@ -53,11 +54,15 @@ def create_corridor(lines: Sequence[RouteLine]) -> BaseGeometry:
 
 
 async def list_camera_targets(session: AsyncSession, corridor: BaseGeometry) -> list[Target]:
+    # A point-in-polygon test in degrees is many times faster than a distance on the sphere.
+    _, min_lat, _, max_lat = corridor.bounds
+    lon_scale = math.cos(math.radians(max(-min_lat, max_lat)))
+    area = corridor.buffer(CORRIDOR_RADIUS_M / METERS_PER_DEGREE / lon_scale, quad_segs=2)
+    point = func.ST_Point(ServedCamera.lon, ServedCamera.lat)
     rows = await session.execute(
         select(ServedCamera.id, ServedCamera.lat, ServedCamera.lon, ServedCamera.heading_deg).where(
-            func.ST_DWithin(
-                ServedCamera.location, func.ST_GeogFromWKB(corridor.wkb), CORRIDOR_RADIUS_M, False
-            )
+            ServedCamera.location.bool_op("&&")(func.ST_GeogFromWKB(area.wkb)),
+            func.ST_Intersects(func.ST_GeomFromWKB(area.wkb), point),
         )
     )
     return [Target(row.id, DirectedPoint(row.lat, row.lon, row.heading_deg)) for row in rows]

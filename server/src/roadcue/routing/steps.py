@@ -42,6 +42,7 @@ def create_step(maneuver: ValhallaJson) -> RouteStep:
     street_names = maneuver.get("begin_street_names") or maneuver.get("street_names")
     # Valhalla's Russian text keeps the full stop of a sentence that it joins to the next.
     spoken_instruction = maneuver["verbal_pre_transition_instruction"].replace("., ", ", ")
+    lanes = [create_lane(lane) for lane in maneuver.get("lanes", ())]
     return RouteStep(
         maneuver=MANEUVER_BY_TYPE.get(maneuver["type"], Maneuver.STRAIGHT),
         polyline_index=maneuver["begin_shape_index"],
@@ -52,7 +53,7 @@ def create_step(maneuver: ValhallaJson) -> RouteStep:
         spoken_alert=maneuver.get("verbal_transition_alert_instruction", maneuver["instruction"]),
         spoken_instruction=spoken_instruction,
         roundabout_exit=maneuver.get("roundabout_exit_count"),
-        lanes=[create_lane(lane) for lane in maneuver.get("lanes", ())],
+        lanes=lanes if any(lane.active_direction for lane in lanes) else [],
     )
 
 
