@@ -28,6 +28,12 @@ test('R4: a route places the camera in a tunnel too', () => {
   expect(drive.driveTo([0, 0], 72).loseSignal(20).alerts).toHaveLength(1);
 });
 
+test('a camera after a fork in a tunnel alerts before the fork', () => {
+  const drive = new EngineDrive([0, -500], [createTownSet('tunnel_fork')]).driveTo([0, 0], 72);
+
+  expect(drive.loseSignal(29).alerts).toHaveLength(1);
+});
+
 test('the estimate follows the road around a bend', () => {
   const { position } = enterTunnel().loseSignal(40).view;
 

@@ -33,9 +33,10 @@ const LAST_CHANCE_LEAD_S = 9;
 const MIN_LAST_CHANCE_DISTANCE_M = 80;
 /** The least useful warning, including the time to recognize that the car has turned. */
 const MIN_LEAD_S = 6.5;
-/** The speed at which a car can take a corner, and its mean speed as it accelerates out. */
-const CORNER_SPEED_MPS = 8;
-const CORNER_EXIT_SPEED_MPS = 11;
+/** The top speed through a right-angle turn. It rises in proportion as the angle shrinks. */
+const RIGHT_ANGLE_SPEED_MPS = 10;
+/** The mean speed of a car that accelerates out of a slow turn. */
+const MIN_TURN_EXIT_SPEED_MPS = 11;
 
 /** A target that is ahead of the car. */
 export interface Detection {
@@ -75,11 +76,20 @@ function detectInCone(
   return detections;
 }
 
+function isLastChance(distanceM: number, car: CarState): boolean {
+  return distanceM <= Math.max(MIN_LAST_CHANCE_DISTANCE_M, car.speedMps * LAST_CHANCE_LEAD_S);
+}
+
 /** Whether the car can take the turn, and would then reach the target too soon for an alert. */
-function needsAlertBeforeTurn({ isFork, targetDistanceM }: Turn, car: CarState): boolean {
-  if (isFork) return targetDistanceM <= Math.max(car.speedMps, CORNER_EXIT_SPEED_MPS) * MIN_LEAD_S;
-  const canTurn = car.isBraking || car.speedMps <= CORNER_SPEED_MPS;
-  return canTurn && targetDistanceM <= CORNER_EXIT_SPEED_MPS * MIN_LEAD_S;
+function needsAlertBeforeTurn(turn: Turn, distanceM: number, car: CarState): boolean {
+  const { angleDeg, targetDistanceM } = turn;
+  // Without fixes the turn would go unnoticed, so its junction is the last chance.
+  if (car.isEstimated) return isLastChance(distanceM - targetDistanceM, car);
+  if (!isLastChance(distanceM, car)) return false;
+  const turnSpeedMps = (RIGHT_ANGLE_SPEED_MPS * 90) / Math.min(90, angleDeg);
+  const canTurn = car.isBraking || car.speedMps <= turnSpeedMps;
+  const exitSpeedMps = Math.max(MIN_TURN_EXIT_SPEED_MPS, Math.min(car.speedMps, turnSpeedMps));
+  return canTurn && targetDistanceM <= exitSpeedMps * MIN_LEAD_S;
 }
 
 function detectAlongRoad(
@@ -88,12 +98,10 @@ function detectAlongRoad(
   rangeM: number,
   isRoadCertain: boolean,
 ): Detection[] {
-  const lastChanceM = Math.max(MIN_LAST_CHANCE_DISTANCE_M, car.speedMps * LAST_CHANCE_LEAD_S);
   return findMarksAhead(start, rangeM).map(({ mark, distanceM }) => {
-    const isLastChance = distanceM <= lastChanceM;
     const canStartAlert = mark.turn
-      ? isLastChance && needsAlertBeforeTurn(mark.turn, car)
-      : isRoadCertain || isLastChance;
+      ? needsAlertBeforeTurn(mark.turn, distanceM, car)
+      : isRoadCertain || isLastChance(distanceM, car);
     return { target: mark.target, distanceM, canStartAlert };
   });
 }

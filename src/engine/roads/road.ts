@@ -5,8 +5,7 @@ import { getPointAt, type Polyline, type PolylinePoint } from '../geometry/polyl
 const MAX_CONTINUATION_COUNT = 64;
 
 export interface Turn {
-  /** Whether the turn is shallow enough to take without braking. */
-  isFork: boolean;
+  angleDeg: number;
   targetDistanceM: number;
 }
 

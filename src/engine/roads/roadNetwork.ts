@@ -14,8 +14,6 @@ const CELLS_PER_DEGREE = 200;
 const ONEWAY_FLAG = 1;
 const TUNNEL_FLAG = 2;
 const MARK_FIELD_COUNT = 4;
-const ON_ROAD_MARK = 0;
-const FORK_MARK = 1;
 
 function createArraySchema<Item>() {
   return z.custom<Item[]>(Array.isArray);
@@ -52,11 +50,11 @@ export function createRoadNetwork(
     const fields = map.marks[roadId] ?? [];
     const marks: RoadMark[] = [];
     for (let index = 0; index < fields.length; index += MARK_FIELD_COUNT) {
-      const [targetIndex = 0, offsetM = 0, kind, targetDistanceM = 0] = fields.slice(
+      const [targetIndex = 0, offsetM = 0, angleDeg, targetDistanceM = 0] = fields.slice(
         index,
         index + MARK_FIELD_COUNT,
       );
-      const turn = kind === ON_ROAD_MARK ? null : { isFork: kind === FORK_MARK, targetDistanceM };
+      const turn = angleDeg ? { angleDeg, targetDistanceM } : null;
       const target = getTarget(map.target_ids[targetIndex] ?? '');
       if (target) marks.push({ target, offsetM, turn });
     }

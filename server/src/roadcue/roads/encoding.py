@@ -24,9 +24,7 @@ CELL_MARGIN_M = 50
 CELL_SAMPLE_INTERVAL_M = 30
 ONEWAY_FLAG = 1
 TUNNEL_FLAG = 2
-ON_ROAD_MARK, FORK_MARK, CORNER_MARK = range(3)
-# A car takes a turn up to this angle without braking.
-MAX_FORK_ANGLE_DEG = 40
+TURN_ANGLE_STEP_DEG = 10
 
 
 class Shape(NamedTuple):
@@ -61,9 +59,9 @@ def encode_polyline(lat_lon_pairs: Floats) -> str:
 
 def encode_turn(turn: Turn | None) -> tuple[int, int]:
     if turn is None:
-        return ON_ROAD_MARK, 0
-    kind = FORK_MARK if turn.angle_deg <= MAX_FORK_ANGLE_DEG else CORNER_MARK
-    return kind, round(turn.target_distance_m)
+        return 0, 0
+    step_count = max(1, round(turn.angle_deg / TURN_ANGLE_STEP_DEG))
+    return step_count * TURN_ANGLE_STEP_DEG, round(turn.target_distance_m)
 
 
 def create_shape(edges: Sequence[Edge]) -> Shape:

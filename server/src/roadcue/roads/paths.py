@@ -28,19 +28,26 @@ class Mark(NamedTuple):
     turn: Turn | None
 
 
+def get_surface_length_m(edge: Edge, length_m: float) -> float:
+    """Return the part of `length_m` on which the app has fixes, and so can notice a turn."""
+    return 0 if edge.way.is_tunnel else length_m
+
+
 def find_turn_marks(target_index: int, snap: Snap) -> Iterator[tuple[Edge, Mark]]:
     """Yield the edges that lead to a nearby target only for a car that turns at their end."""
-    pending = [(snap.edge, snap.offset_m)]
+    pending = [(snap.edge, snap.offset_m, get_surface_length_m(snap.edge, snap.offset_m))]
     visited = {snap.edge}
-    for edge, distance_m in pending:
-        if distance_m > MAX_DISTANCE_AFTER_TURN_M:
+    for edge, distance_m, surface_m in pending:
+        if surface_m > MAX_DISTANCE_AFTER_TURN_M or distance_m > APPROACH_LENGTH_M:
             continue
         for predecessor in edge.predecessors:
             if predecessor in visited:
                 continue
             visited.add(predecessor)
             if predecessor.continuation is edge:
-                pending.append((predecessor, distance_m + predecessor.length_m))
+                length_m = predecessor.length_m
+                added_surface_m = get_surface_length_m(predecessor, length_m)
+                pending.append((predecessor, distance_m + length_m, surface_m + added_surface_m))
             else:
                 turn = Turn(get_turn_angle_deg(predecessor, edge), distance_m)
                 yield predecessor, Mark(target_index, predecessor.length_m, turn)

@@ -19,8 +19,8 @@ class ApproachMap(BaseModel):
     )
     marks: list[list[int]] = Field(
         description="By road: groups of four. An index in `target_ids`; an offset in meters; 0 for "
-        "a target at that offset, 1 for one after a fork there, 2 for one after a corner; and the "
-        "target's distance from the offset in meters."
+        "a target at that offset, or else the angle in degrees of the turn there that leads to it; "
+        "and the target's distance from the offset in meters."
     )
     cells: dict[str, list[int]] = Field(
         description="By 0.005° cell, as `row,column`: differences of the indexes of nearby shapes."
