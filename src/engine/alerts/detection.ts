@@ -1,4 +1,9 @@
-import { getAngleDifferenceDeg, getBearingDeg, getDistanceM } from '../geometry/spherical';
+import {
+  getAngleDifferenceDeg,
+  getBearingDeg,
+  getDistanceM,
+  RADIANS_PER_DEGREE,
+} from '../geometry/spherical';
 import { KMH_PER_MPS, type CarState } from '../motion';
 import { findMarksAhead, type RoadPosition, type Turn } from '../roads/road';
 import {
@@ -25,6 +30,8 @@ interface Cone {
 const UNMAPPED_TARGET_CONE: Cone = { startDeg: 45, keepDeg: 65 };
 /** A car that is on none of a target's mapped approaches has to head straight for it. */
 const UNMAPPED_ROAD_CONE: Cone = { startDeg: 10, keepDeg: 35 };
+/** A target farther than this from the line of travel is beside the car rather than ahead. */
+const MAX_LATERAL_DISTANCE_M = 300;
 /** A target this close counts as ahead until it is abeam. */
 const ABEAM_DISTANCE_M = 50;
 
@@ -70,6 +77,7 @@ function detectInCone(
     const canStartAlert =
       !car.isEstimated &&
       offCourseDeg <= cone.startDeg &&
+      distanceM * Math.sin(offCourseDeg * RADIANS_PER_DEGREE) <= MAX_LATERAL_DISTANCE_M &&
       headingDifferenceDeg <= MAX_HEADING_DIFFERENCE_DEG;
     detections.push({ target, distanceM, canStartAlert });
   }

@@ -39,6 +39,12 @@ describe('start of an alert', () => {
     expect(drive.driveTo([0, 100], 72).alerts).toHaveLength(1);
   });
 
+  test('a camera 400 m beside the line of travel does not alert', () => {
+    const drive = new EngineDrive([0, -2000], [createUnmappedSet([[400, 0]])]);
+
+    expect(drive.driveTo([0, 100], 120).alerts).toEqual([]);
+  });
+
   test.each([
     [140, [true, false]],
     [160, [true, true]],
