@@ -12,14 +12,14 @@ import {
   isOffNetwork,
   type RoadTracking,
 } from '../roads/roadTracking';
-import type { Target, TargetSet } from './targets';
+import { affectsHeading, type Target, type TargetSet } from './targets';
 
 const MIN_ALERT_DISTANCE_M = 300;
 const ALERT_METERS_PER_KMH = 10;
 /** Distances are reported in whole meters, so 720.4 m is within an alert distance of 720 m. */
 const ROUNDING_MARGIN_M = 0.49;
-const MAX_HEADING_DIFFERENCE_DEG = 45;
-const MAX_KEPT_HEADING_DIFFERENCE_DEG = 65;
+/** A started alert tolerates a larger heading difference than the one that started it. */
+const KEPT_HEADING_TOLERANCE_DEG = 65;
 
 /** Half-angles of the forward cone in which a target starts an alert, or keeps a started one. */
 interface Cone {
@@ -68,8 +68,7 @@ function detectInCone(
   const detections: Detection[] = [];
   if (courseDeg === null) return detections;
   for (const target of targets) {
-    const headingDifferenceDeg = getAngleDifferenceDeg(target.headingDeg ?? courseDeg, courseDeg);
-    if (headingDifferenceDeg > MAX_KEPT_HEADING_DIFFERENCE_DEG) continue;
+    if (!affectsHeading(target, courseDeg, KEPT_HEADING_TOLERANCE_DEG)) continue;
     const distanceM = getDistanceM(position, target);
     if (distanceM > rangeM) continue;
     const offCourseDeg = getAngleDifferenceDeg(getBearingDeg(position, target), courseDeg);
@@ -78,7 +77,7 @@ function detectInCone(
       !car.isEstimated &&
       offCourseDeg <= cone.startDeg &&
       distanceM * Math.sin(offCourseDeg * RADIANS_PER_DEGREE) <= MAX_LATERAL_DISTANCE_M &&
-      headingDifferenceDeg <= MAX_HEADING_DIFFERENCE_DEG;
+      affectsHeading(target, courseDeg);
     detections.push({ target, distanceM, canStartAlert });
   }
   return detections;

@@ -81,7 +81,11 @@ function isRearmed(alert: InactiveAlert, timeMs: number): boolean {
 }
 
 /** Moves each started alert forward, and ends those that are passed or left behind. */
-function advanceAlerts(state: AlertState, detections: readonly Detection[], car: CarState) {
+function advanceAlerts(
+  state: AlertState,
+  detections: readonly Detection[],
+  car: CarState,
+): { active: ActiveAlert[]; inactive: InactiveAlert[]; passedTargets: Target[] } {
   const active: ActiveAlert[] = [];
   const passedTargets: Target[] = [];
   const inactive = state.inactive
@@ -117,7 +121,10 @@ function advanceAlerts(state: AlertState, detections: readonly Detection[], car:
   return { active, inactive, passedTargets };
 }
 
-function sharesAnnouncement(active: readonly ActiveAlert[], { target, distanceM }: Detection) {
+function sharesAnnouncement(
+  active: readonly ActiveAlert[],
+  { target, distanceM }: Detection,
+): boolean {
   return (
     target.isCamera &&
     active.some(

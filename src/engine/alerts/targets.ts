@@ -4,11 +4,13 @@ import type { BoundingBox, Coordinates } from '../../types/geo';
 import { containsPosition, getBounds } from '../geometry/bounds';
 import { createGridIndex } from '../geometry/gridIndex';
 import { createPolyline, type Polyline } from '../geometry/polyline';
+import { getAngleDifferenceDeg } from '../geometry/spherical';
 import { createLazyValue } from '../memoize';
 import { createRoadNetwork, type ApproachMap, type RoadNetwork } from '../roads/roadNetwork';
 
 /** Covers the alert distance at any speed, and the way through a tunnel before it. */
 const RELEVANCE_RANGE_M = 5000;
+const HEADING_TOLERANCE_DEG = 45;
 
 /** A camera or a road event. */
 export interface Target extends Coordinates {
@@ -36,6 +38,15 @@ export interface TargetSet {
   findTargets(position: Coordinates, radiusM: number): readonly Target[];
   sections: readonly Section[];
   network: RoadNetwork | null;
+}
+
+/** Whether the target concerns traffic that moves in the direction `headingDeg`. */
+export function affectsHeading(
+  target: Target,
+  headingDeg: number,
+  toleranceDeg = HEADING_TOLERANCE_DEG,
+): boolean {
+  return getAngleDifferenceDeg(target.headingDeg ?? headingDeg, headingDeg) <= toleranceDeg;
 }
 
 export function selectNearbySets(sets: readonly TargetSet[], position: Coordinates): TargetSet[] {

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import type { Coordinates } from '../../types/geo';
 import { containsPosition, getBounds } from './bounds';
 import { createGridIndex } from './gridIndex';
 import { createPolyline, getPointAt, trackProgress } from './polyline';
@@ -15,11 +16,11 @@ const positions = fc.record({
 const bearingsDeg = fc.integer({ min: 0, max: 359 });
 const distancesM = fc.integer({ min: 10, max: 2000 });
 
-function assertForEachMove(check: (from: Position, bearingDeg: number, distanceM: number) => void) {
+function assertForEachMove(
+  check: (from: Coordinates, bearingDeg: number, distanceM: number) => void,
+) {
   fc.assert(fc.property(positions, bearingsDeg, distancesM, check), SEEDED);
 }
-
-type Position = Parameters<typeof movePosition>[0];
 
 test('distance and bearing invert a move', () => {
   assertForEachMove((from, bearingDeg, distanceM) => {

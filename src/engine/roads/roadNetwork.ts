@@ -15,7 +15,7 @@ const ONEWAY_FLAG = 1;
 const TUNNEL_FLAG = 2;
 const MARK_FIELD_COUNT = 4;
 
-function createArraySchema<Item>() {
+function createArraySchema<Item>(): z.ZodType<Item[]> {
   return z.custom<Item[]>(Array.isArray);
 }
 

@@ -1,5 +1,5 @@
 import type { Route } from '../../types/api';
-import { selectNearbySets, type Target, type TargetSet } from '../alerts/targets';
+import { affectsHeading, selectNearbySets, type Target, type TargetSet } from '../alerts/targets';
 import {
   createPolyline,
   findMinimum,
@@ -8,7 +8,6 @@ import {
   slicePolyline,
   type Polyline,
 } from '../geometry/polyline';
-import { getAngleDifferenceDeg } from '../geometry/spherical';
 import { createLazyValue, memoize } from '../memoize';
 import type { Road, RoadMark, RoadPosition } from './road';
 
@@ -18,7 +17,6 @@ const PART_LENGTH_M = 250;
 const PART_OVERLAP_M = 80;
 const MAX_LISTED_TARGET_DISTANCE_M = 60;
 const MAX_UNLISTED_TARGET_DISTANCE_M = 15;
-const MAX_HEADING_DIFFERENCE_DEG = 45;
 
 export interface AlertRoute {
   polyline: Polyline;
@@ -57,11 +55,7 @@ function findTargetOffsetM(route: AlertRoute, target: Target, startM: number): n
     fromM: startM - PART_OVERLAP_M,
     toM: startM + PART_LENGTH_M + PART_OVERLAP_M,
     maxDistanceM: isListed ? MAX_LISTED_TARGET_DISTANCE_M : MAX_UNLISTED_TARGET_DISTANCE_M,
-  }).filter(
-    ({ headingDeg }) =>
-      getAngleDifferenceDeg(target.headingDeg ?? headingDeg, headingDeg) <=
-      MAX_HEADING_DIFFERENCE_DEG,
-  );
+  }).filter(({ headingDeg }) => affectsHeading(target, headingDeg));
   const nearest = findMinimum(projections, ({ distanceM }) => distanceM);
   const offsetM = (nearest?.offsetM ?? -1) - startM;
   return offsetM >= 0 && offsetM < PART_LENGTH_M ? offsetM : null;
