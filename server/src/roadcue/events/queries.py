@@ -7,6 +7,7 @@ from uuid import UUID
 from shapely.geometry.base import BaseGeometry
 from sqlalchemy import BindParameter, ColumnElement, and_, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import defer
 
 from roadcue.events.enums import EventType
 from roadcue.events.models import Event
@@ -38,9 +39,11 @@ async def find_active_events_near(
     *,
     event_type: EventType | None = None,
 ) -> Sequence[Event]:
-    """Return the active events within `distance_m` of `geometry`, which is in lon/lat order."""
-    query = select(Event).where(
-        is_active_at(now), is_within(func.ST_GeogFromWKB(geometry.wkb), distance_m)
+    """Return the active events within `distance_m` of a lon/lat `geometry`, without approaches."""
+    query = (
+        select(Event)
+        .options(defer(Event.approaches, raiseload=True))
+        .where(is_active_at(now), is_within(func.ST_GeogFromWKB(geometry.wkb), distance_m))
     )
     if event_type is not None:
         query = query.where(Event.type == event_type)

@@ -5,13 +5,13 @@ import time
 from contextlib import suppress
 from dataclasses import dataclass
 
-from fastapi import WebSocket, WebSocketDisconnect, status
+from fastapi import WebSocket, status
 from pydantic import TypeAdapter, ValidationError
 
 from roadcue.clock import Clock
 from roadcue.realtime.limits import MAX_MESSAGE_COUNT, MESSAGE_WINDOW_S
 from roadcue.realtime.schemas import ClientMessage, PongMessage, SubscribedMessage
-from roadcue.realtime.subscribers import Subscriber, SubscriberIndex
+from roadcue.realtime.subscribers import CLOSED_SOCKET_ERRORS, Subscriber, SubscriberIndex
 
 CLOSE_TIMEOUT_S = 5
 
@@ -37,23 +37,24 @@ INVALID_MESSAGE = CloseReason(
 async def serve_connection(
     websocket: WebSocket, subscribers: SubscriberIndex, clock: Clock
 ) -> None:
-    subscriber = Subscriber(websocket)
-    receiver = asyncio.create_task(receive_messages(websocket, subscriber, subscribers, clock))
+    # An overflow expires this timeout, which interrupts the wait for the client's next message.
+    overflow_timeout = asyncio.timeout(None)
+    subscriber = Subscriber(websocket, on_overflow=lambda: overflow_timeout.reschedule(0))
     try:
-        await asyncio.wait([receiver, subscriber.sender], return_when=asyncio.FIRST_COMPLETED)
+        async with overflow_timeout:
+            reason = await receive_messages(websocket, subscriber, subscribers, clock)
+    except TimeoutError:
+        reason = SLOW_READER
     finally:
-        receiver.cancel()
-        subscriber.sender.cancel()
+        subscriber.stop_sending()
         subscribers.remove_subscriber(subscriber)
-    if subscriber.sender.cancelled():
-        await close_connection(websocket, SLOW_READER)
-    elif receiver.done() and (reason := receiver.result()):
+    if reason:
         await close_connection(websocket, reason)
 
 
 async def close_connection(websocket: WebSocket, reason: CloseReason) -> None:
     """Send a close frame, unless the client has left or its buffers stay full."""
-    with suppress(TimeoutError, WebSocketDisconnect):
+    with suppress(TimeoutError, *CLOSED_SOCKET_ERRORS):
         await asyncio.wait_for(websocket.close(reason.code, reason.text), CLOSE_TIMEOUT_S)
 
 

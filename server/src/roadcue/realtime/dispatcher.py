@@ -53,7 +53,7 @@ class PushDispatcher:
                 if message := serialize_push(notification, documents):
                     for subscriber in recipients:
                         subscriber.push_message(message)
-                    # The senders run now, so a burst does not fill a healthy client's queue.
+                    # Requests and blocked senders get a turn during a burst.
                     await asyncio.sleep(0)
 
     async def _load_documents(self, event_ids: Collection[UUID]) -> dict[UUID, bytes]:

@@ -3,7 +3,7 @@
 import asyncio
 import math
 from collections import defaultdict
-from contextlib import suppress
+from collections.abc import Callable
 
 from fastapi import WebSocket, WebSocketDisconnect
 
@@ -15,26 +15,47 @@ from roadcue.realtime.limits import MAX_PENDING_PUSH_COUNT
 CELL_SIZE_DEG = 0.5
 COLUMN_COUNT = round(360 / CELL_SIZE_DEG)
 
+# uvicorn raises RuntimeError for a socket that it has closed itself, as after a missed pong.
+CLOSED_SOCKET_ERRORS = (WebSocketDisconnect, RuntimeError)
+
 type Cell = tuple[int, int]
 
 
 class Subscriber:
-    """The sending side of a connection. `sender` is cancelled when the client reads too slowly."""
+    """The sending side of a connection. It calls `on_overflow` once its client is too far behind."""
 
-    def __init__(self, websocket: WebSocket) -> None:
-        self._pending_messages = asyncio.Queue[str](MAX_PENDING_PUSH_COUNT)
-        self.sender = asyncio.create_task(self._send_pending_messages(websocket))
+    def __init__(self, websocket: WebSocket, on_overflow: Callable[[], None]) -> None:
+        self._websocket = websocket
+        self._on_overflow = on_overflow
+        self._pending_messages: list[str] = []
+        self._sender: asyncio.Task[None] | None = None
+        self._is_stopped = False
 
     def push_message(self, message: str) -> None:
-        try:
-            self._pending_messages.put_nowait(message)
-        except asyncio.QueueFull:
-            self.sender.cancel()
+        if self._is_stopped:
+            return
+        self._pending_messages.append(message)
+        if len(self._pending_messages) > MAX_PENDING_PUSH_COUNT:
+            self.stop_sending()
+            self._on_overflow()
+        elif len(self._pending_messages) == 1:
+            # An eager task finishes right here unless the socket's buffer is full, so a healthy
+            # connection needs no waiting task.
+            sender = asyncio.eager_task_factory(asyncio.get_running_loop(), self._send_pending())
+            self._sender = None if sender.done() else sender
 
-    async def _send_pending_messages(self, websocket: WebSocket) -> None:
-        with suppress(WebSocketDisconnect):
-            while True:
-                await websocket.send_text(await self._pending_messages.get())
+    def stop_sending(self) -> None:
+        self._is_stopped = True
+        if self._sender:
+            self._sender.cancel()
+
+    async def _send_pending(self) -> None:
+        try:
+            while self._pending_messages:
+                await self._websocket.send_text(self._pending_messages[0])
+                del self._pending_messages[0]
+        except CLOSED_SOCKET_ERRORS:
+            self._is_stopped = True
 
 
 class SubscriberIndex:
@@ -63,7 +84,8 @@ class SubscriberIndex:
             subscriber
             for cell in get_nearby_cells(lat, lon) & self._areas_by_cell.keys()
             for subscriber, (area_lat, area_lon, radius_m) in self._areas_by_cell[cell].items()
-            if get_distance_m(area_lat, area_lon, lat, lon) <= radius_m
+            if abs(area_lat - lat) * METERS_PER_DEGREE <= radius_m
+            and get_distance_m(area_lat, area_lon, lat, lon) <= radius_m
         ]
 
 
