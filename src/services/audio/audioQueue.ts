@@ -1,4 +1,5 @@
 import type { ToneName } from '../../platform/audio';
+import type { Language } from '../../types/settings';
 import type { ServiceContext } from '../serviceContext';
 
 /** Highest priority first. */
@@ -12,6 +13,8 @@ type SoundKind = (typeof SOUND_KINDS)[number];
 export interface Sound {
   tone?: ToneName;
   text?: string;
+  /** The language of `text`; by default, the app's. */
+  language?: Language;
 }
 
 /** Called just before playback, so that distances are current. `null` drops a stale sound. */
@@ -43,13 +46,13 @@ export function createAudioQueue({ platform, stores, getLanguage }: ServiceConte
   }
 
   /** Each step may fail alone: a refused focus or a broken tone must not silence the speech. */
-  async function playSound({ tone, text }: Sound, signal: AbortSignal): Promise<void> {
+  async function playSound({ tone, text, language }: Sound, signal: AbortSignal): Promise<void> {
     await audio.acquireFocus().catch(() => undefined);
     if (tone && !signal.aborted) {
       await audio.playTone(tone).catch(() => undefined);
     }
     if (text && !signal.aborted) {
-      await audio.speakText(text, getLanguage()).catch(() => undefined);
+      await audio.speakText(text, language ?? getLanguage()).catch(() => undefined);
     }
   }
 

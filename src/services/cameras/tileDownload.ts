@@ -6,7 +6,7 @@ import { cameraTileSchema } from './tileSchema';
 import type { CachedTile } from './tileStorage';
 
 const HTTP_NOT_MODIFIED = 304;
-/** Covers the body too, whose stall would otherwise block every later download. */
+/** The API client's timeouts stop on Android in the background, and a stall blocks later tiles. */
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** Downloads a tile. When `cached` is still current, the result holds the same `tile` object. */

@@ -80,6 +80,17 @@ test('a tile never evicts one of higher priority', async () => {
   expect(await Promise.all([...'abc'].map(hasTile))).toEqual([true, true, true]);
 });
 
+test('a failed write evicts the tiles that are not in use', async () => {
+  const { tiles, storage, hasTile } = await createStorage();
+  await tiles.writeTile('a', createCachedTile(1), []);
+  await tiles.writeTile('b', createCachedTile(1), []);
+  storage.writeError = new Error('Disk full');
+
+  await expect(tiles.writeTile('c', createCachedTile(1), ['b', 'c'])).rejects.toThrow('Disk full');
+
+  expect(await Promise.all([...'ab'].map(hasTile))).toEqual([false, true]);
+});
+
 test('clean-up leaves the entries of other services', async () => {
   const { tiles, storage } = await createStorage();
   storage.items.set('settings:v1', '{}');

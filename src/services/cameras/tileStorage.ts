@@ -115,9 +115,14 @@ export function createTileStorage({ platform: { storage, device } }: ServiceCont
           await storage.setItem(key, text.slice(start, start + MAX_ROW_CHARACTERS));
         }
         await openManifest(tileKey).writeValue(manifest);
-      } finally {
-        await retainTiles(await readManifests());
+      } catch (error) {
+        // The phone is probably full, so the tiles that are not in use make room for later writes.
+        await retainTiles(
+          storedManifests.filter((stored) => priorityKeys.includes(stored.tileKey)),
+        );
+        throw error;
       }
+      await retainTiles(retainedManifests);
     },
 
     async writeCheckTime(tileKey, { etag, checkedAtMs }) {

@@ -135,6 +135,18 @@ describe('road events', () => {
     expect(drive.spokenTexts).toHaveLength(1);
   });
 
+  test('an update of an event that has alerted does not alert again', async () => {
+    const drive = await startTestDrive();
+    const event = createEvent(getPosition([0, 1000]));
+    drive.stores.events.setState({ events: [event] });
+    await drive.driveTo([0, 500]);
+
+    drive.stores.events.setState({ events: [{ ...event, confirms: 1 }] });
+    await drive.driveTo([0, 900]);
+
+    expect(drive.spokenTexts).toHaveLength(1);
+  });
+
   test('an event of a disabled type does not alert', async () => {
     const drive = await startTestDrive();
     drive.stores.settings.setState({ enabledTypes: ['fixed'] });

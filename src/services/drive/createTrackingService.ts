@@ -122,7 +122,9 @@ export function createTrackingService(context: ServiceContext): TrackingService 
     if (position && (!anchor || getDistanceM(anchor, position) > STATIONARY_RADIUS_M)) {
       anchor = position;
       lastMovementAtMs = device.getTimeMs();
-      hasReportedInterruption &&= getStatus() === 'interrupted';
+      if (getStatus() === 'active') {
+        hasReportedInterruption = false;
+      }
     }
   }
 

@@ -53,6 +53,16 @@ test('a prompt that waited behind other speech until after its turn is dropped',
   expect(drive.spokenTexts).not.toContain('Turn 1.');
 });
 
+test("prompts keep the route's language when the app's language changes", async () => {
+  const drive = await startGuidedDrive();
+  const speakText = jest.spyOn(drive.platform.audio, 'speakText');
+
+  drive.stores.settings.setState({ language: 'ru' });
+  await drive.driveTo([0, 800], 50);
+
+  expect(speakText.mock.calls).toEqual([['In 300 meters, turn 1.', 'en']]);
+});
+
 describe('alerts on a route', () => {
   test('G1: a camera 200 m beyond the turn does not alert', async () => {
     const drive = await startTestDrive([createCamera(getPosition([0, 1200]))]);

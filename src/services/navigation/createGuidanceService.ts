@@ -39,9 +39,9 @@ export function createGuidanceService(
   audioQueue: AudioQueue,
   cameraCache: CameraCache,
 ): GuidanceService {
-  const { stores, getTranslations } = context;
+  const { stores, getLanguage, getTranslations } = context;
   const storage = createGuidanceStorage(context);
-  const speaker = createPromptSpeaker(context, audioQueue, () => trip?.state);
+  const speaker = createPromptSpeaker(context, audioQueue, () => trip);
   const rerouter = createRerouter(context, {
     onAnnounce: () => speaker.speakText(getTranslations().announcements.rerouting),
     onResult: handleRerouteResult,
@@ -96,7 +96,7 @@ export function createGuidanceService(
   }
 
   function followNewRoute(destination: Destination, route: Route): void {
-    const plan = { destination, route, addedCameraIds: [] };
+    const plan = { destination, route, language: getLanguage(), addedCameraIds: [] };
     const progress = { position: route.origin, offsetM: 0 };
     storage.saveTrip(plan, progress);
     followRoute(plan, progress);
@@ -197,7 +197,7 @@ export function createGuidanceService(
       rerouter.resetAttempts();
       handledClosureIds.clear();
       followNewRoute(destination, route);
-      speaker.speakText(route.steps[0]?.spoken_instruction);
+      speaker.speakDeparture();
       advanceTrip();
     },
     endGuidance() {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Route } from '../../types/api';
 import type { Coordinates } from '../../types/geo';
 import type { Destination } from '../../types/navigation';
+import { LANGUAGES, type Language } from '../../types/settings';
 import type { ServiceContext } from '../serviceContext';
 import { createStoredValue } from '../storage/storedValue';
 import { destinationSchema, positionSchema, routeSchema } from './navigationSchemas';
@@ -18,6 +19,7 @@ const tripSchema = z.object({
   id: z.string(),
   destination: destinationSchema,
   route: routeSchema.extend({ polyline: z.string() }),
+  language: z.enum(LANGUAGES),
   addedCameraIds: z.array(z.string()),
 });
 
@@ -31,6 +33,8 @@ const progressSchema = z.object({
 export interface TripPlan {
   destination: Destination;
   route: Route;
+  /** The language of the route's texts. The app's language can change during the trip. */
+  language: Language;
   /** Cameras that reached the phone after planning, so `route.camera_ids` may lack them. */
   addedCameraIds: string[];
 }
