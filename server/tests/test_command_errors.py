@@ -36,3 +36,12 @@ async def test_placeholder_secret_stops_the_server(run_cli, monkeypatch):
     monkeypatch.setenv("JWT_SECRET", "changeme")
 
     assert get_error_line(await run_cli("serve")).startswith("Error: JWT_SECRET: ")
+
+
+async def test_invalid_smtp_url_stops_the_server_without_showing_it(run_cli, monkeypatch):
+    monkeypatch.setenv("SMTP_URL", "smtp://user:s3cret/x@localhost")
+
+    line = get_error_line(await run_cli("serve"))
+
+    assert line.startswith("Error: SMTP_URL: ")
+    assert "s3cret" not in line

@@ -2,12 +2,22 @@
 
 from pathlib import Path
 from typing import Annotated, Literal
+from urllib.parse import urlsplit
 
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_JWT_SECRET_BYTES = 32
 MIN_JWT_SECRET_DISTINCT_CHARACTERS = 10
+
+
+def is_smtp_url(text: str) -> bool:
+    try:
+        url = urlsplit(text)
+        return url.scheme in ("smtp", "smtps") and bool(url.hostname) and url.port != 0
+    # The parser's own message can quote a part of the password.
+    except ValueError:
+        return False
 
 
 class StorageSettings(BaseSettings):
@@ -43,6 +53,16 @@ class ServerSettings(StorageSettings):
                 "generate one with `openssl rand -hex 32`"
             )
         return jwt_secret
+
+    @field_validator("smtp_url")
+    @classmethod
+    def validate_smtp_url(cls, smtp_url: SecretStr | None) -> SecretStr | None:
+        if smtp_url and not is_smtp_url(smtp_url.get_secret_value()):
+            raise ValueError(
+                "must be smtp[s]://[user:password@]host[:port], "
+                "with the user and password percent-encoded"
+            )
+        return smtp_url
 
     @field_validator("google_client_ids", mode="before")
     @classmethod

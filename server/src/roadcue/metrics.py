@@ -2,7 +2,7 @@
 
 import os
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from tempfile import TemporaryDirectory
 
 from prometheus_client import REGISTRY, CollectorRegistry, Histogram, start_http_server
@@ -20,9 +20,10 @@ REQUEST_DURATION = Histogram(
 @contextmanager
 def serve_metrics(host: str, port: int, worker_count: int) -> Iterator[None]:
     """Serve the sum over all workers. Enter this before they start."""
-    with TemporaryDirectory(prefix="roadcue-metrics-") as directory:
+    with ExitStack() as stack:
         registry = REGISTRY
         if worker_count > 1:
+            directory = stack.enter_context(TemporaryDirectory(prefix="roadcue-metrics-"))
             os.environ["PROMETHEUS_MULTIPROC_DIR"] = directory
             registry = CollectorRegistry()
             MultiProcessCollector(registry)  # type: ignore[no-untyped-call]  # Untyped upstream.

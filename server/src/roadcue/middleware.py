@@ -61,7 +61,7 @@ def convert_unhandled_error(error: Exception) -> ApiError:
         return ApiError(
             503,
             ErrorCode.SERVICE_UNAVAILABLE,
-            "The database is unavailable or overloaded",
+            "The database is unavailable or the request timed out",
             {"Retry-After": str(RETRY_AFTER_S)},
         )
     logger.error("unhandled_error", exc_info=error)

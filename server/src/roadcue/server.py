@@ -34,8 +34,8 @@ class ServerOptions:
     host: str
     port: int
     worker_count: int
-    metrics_host: str
-    metrics_port: int | None
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = None
 
 
 def create_production_app() -> FastAPI:
@@ -50,8 +50,15 @@ def create_production_app() -> FastAPI:
     )
 
 
-def run_server(settings: ServerSettings, options: ServerOptions) -> None:
-    """Serve until SIGINT or SIGTERM, then finish the requests in progress."""
+def run_server(
+    settings: ServerSettings,
+    options: ServerOptions,
+    app_factory: str = "roadcue.server:create_production_app",
+) -> None:
+    """Serve until SIGINT or SIGTERM, then finish the requests in progress.
+
+    `app_factory` is the import path of the function that creates each worker's application.
+    """
     asyncio.run(check_database(settings.database_url))
     configure_logging(settings.log_level)
     raise_open_file_limit()
@@ -62,7 +69,7 @@ def run_server(settings: ServerSettings, options: ServerOptions) -> None:
             )
         logger.info("server_starting", host=options.host, port=options.port)
         uvicorn.run(
-            f"{__name__}:{create_production_app.__name__}",
+            app_factory,
             factory=True,
             host=options.host,
             port=options.port,

@@ -39,3 +39,7 @@ async def test_failed_import_is_listed_and_stops_no_other_job(run_cli, cameras_p
 
 async def test_job_without_a_run_is_listed_as_never_run(run_cli):
     assert (await run_cli("list-jobs")).stdout.startswith("import-cameras: never run\n")
+
+
+async def test_check_fails_while_jobs_have_never_run(run_cli):
+    assert (await run_cli("list-jobs", "--check")).exit_code == 1

@@ -5,7 +5,7 @@ import pytest
 
 from roadcue.errors import CommandError
 from roadcue.jobs.definitions import Job, JobContext
-from roadcue.jobs.runner import run_job_if_due, run_scheduler
+from roadcue.jobs.runner import is_job_healthy, run_job_if_due, run_scheduler
 
 
 class FakeAction:
@@ -73,6 +73,16 @@ async def test_unexpected_error_is_recorded_without_its_message(job, context):
     run = await run_job_if_due(job, context)
 
     assert (run.is_successful, run.result) == (False, "ValueError; the log has the stack")
+
+
+@pytest.mark.parametrize(("elapsed_hours", "is_expected_healthy"), [(25, True), (26, False)])
+async def test_job_is_unhealthy_when_over_an_hour_late(
+    job, context, clock, elapsed_hours, is_expected_healthy
+):
+    run = await run_job_if_due(job, context)
+    clock.advance_time(hours=elapsed_hours)
+
+    assert is_job_healthy(job, run, clock()) == is_expected_healthy
 
 
 async def start_and_stop_scheduler(job, context):

@@ -14,7 +14,7 @@ from roadcue.config import StorageSettings
 from roadcue.database import open_database
 from roadcue.jobs.definitions import JOBS, JobContext
 from roadcue.jobs.models import JobRun
-from roadcue.jobs.runner import get_due_time, run_job_if_due, run_scheduler
+from roadcue.jobs.runner import get_due_time, is_job_healthy, run_job_if_due, run_scheduler
 from roadcue.logs import configure_logging
 
 TIME_FORMAT = "%Y-%m-%d %H:%M:%S UTC"
@@ -54,7 +54,11 @@ async def run_until_signal(context: JobContext) -> None:
 
 
 @commands.command("list-jobs")
-def print_jobs() -> None:
+def print_jobs(
+    is_check: Annotated[
+        bool, typer.Option("--check", help="Exit with 1 if a job has failed or is overdue.")
+    ] = False,
+) -> None:
     """Show each job's last result."""
     runs_by_name = run_in_transaction(load_last_runs)
     for job in JOBS:
@@ -67,6 +71,10 @@ def print_jobs() -> None:
             f"{job.name}: {status} at {run.finished_at:{TIME_FORMAT}}, "
             f"next due at {get_due_time(job, run):{TIME_FORMAT}}\n  {run.result}"
         )
+    if is_check and not all(
+        is_job_healthy(job, runs_by_name.get(job.name), get_utc_now()) for job in JOBS
+    ):
+        raise typer.Exit(1)
 
 
 async def load_last_runs(session: AsyncSession) -> dict[str, JobRun]:

@@ -9,7 +9,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
 import structlog
-from apscheduler.schedulers.asyncio import AsyncIOScheduler  # type: ignore[import-untyped]
+from apscheduler.schedulers.asyncio import AsyncIOScheduler  # type: ignore[import-untyped]  # No stubs.
 from sqlalchemy import func, select
 
 from roadcue.database import is_database_unavailable
@@ -19,6 +19,7 @@ from roadcue.jobs.models import JobRun
 
 POLL_INTERVAL_S = 10
 RETRY_INTERVAL = timedelta(hours=1)
+MAX_DELAY = timedelta(hours=1)
 
 logger = structlog.get_logger()
 
@@ -26,6 +27,12 @@ logger = structlog.get_logger()
 def get_due_time(job: Job, last_run: JobRun) -> datetime:
     interval = job.interval if last_run.is_successful else min(job.interval, RETRY_INTERVAL)
     return last_run.started_at + interval
+
+
+def is_job_healthy(job: Job, last_run: JobRun | None, now: datetime) -> bool:
+    if last_run is None or not last_run.is_successful:
+        return False
+    return now <= get_due_time(job, last_run) + MAX_DELAY
 
 
 async def run_job_if_due(job: Job, context: JobContext) -> JobRun | None:
