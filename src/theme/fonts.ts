@@ -19,3 +19,8 @@ export const FONTS: Record<Language, Fonts> = {
   en: { regular: 'Quicksand_600SemiBold', bold: 'Quicksand_700Bold' },
   ru: { regular: 'Nunito_600SemiBold', bold: 'Nunito_700Bold' },
 };
+
+/** Returns the Russian fonts for Cyrillic `text`, such as a street name in the English interface. */
+export function selectFonts(text: string, interfaceFonts: Fonts): Fonts {
+  return /[\u0400-\u04ff]/.test(text) ? FONTS.ru : interfaceFonts;
+}

@@ -9,7 +9,7 @@ import { getDistanceM } from '../engine/geometry/spherical';
 
 const MAX_MARKER_COUNT = 199; // With the destination marker, a map mounts at most 200.
 const MAX_EVENT_MARKER_COUNT = 80;
-const CLUSTER_RADIUS_POINTS = 48;
+const CLUSTER_RADIUS_POINTS = 64;
 const MAP_TILE_SIZE_POINTS = 256;
 /** A pair of cameras, one for each direction, keeps its own icons. */
 const MIN_CLUSTER_SIZE = 3;

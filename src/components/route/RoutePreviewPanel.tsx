@@ -5,6 +5,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useTranslations } from '../../hooks/useTranslations';
 import { SPACING } from '../../theme';
+import type { Route } from '../../types/api';
 import type { RoutePreview } from '../../types/navigation';
 import { Banner, Button, LoadingRows, Text } from '../ui';
 import { RouteOption } from './RouteOption';
@@ -19,7 +20,6 @@ export function RoutePreviewPanel({ preview }: RoutePreviewPanelProps): ReactEle
   const { destination } = preview;
   const routes = preview.status === 'ready' ? preview.routes : [];
   const selectedRoute = preview.status === 'ready' ? routes[preview.selectedIndex] : undefined;
-  const minDurationS = Math.min(...routes.map((route) => route.duration_s));
   const hasClosure = useAppStore('events', ({ events }) =>
     events.some(({ id, type }) => type === 'closure' && selectedRoute?.event_ids.includes(id)),
   );
@@ -61,7 +61,7 @@ export function RoutePreviewPanel({ preview }: RoutePreviewPanelProps): ReactEle
             <RouteOption
               key={index}
               route={route}
-              isFastest={routes.length > 1 && route.duration_s === minDurationS}
+              isFastest={isFastestRoute(route, routes)}
               isCompact={routes.length > 2}
               isSelected={route === selectedRoute}
               onPress={() => navigation.selectRoute(index)}
@@ -85,6 +85,15 @@ export function RoutePreviewPanel({ preview }: RoutePreviewPanelProps): ReactEle
         />
       )}
     </View>
+  );
+}
+
+/** Compares whole minutes, so that the label never separates routes that show the same time. */
+function isFastestRoute(route: Route, routes: Route[]): boolean {
+  const getMinutes = ({ duration_s: durationS }: Route): number => Math.round(durationS / 60);
+  const otherRoutes = routes.filter((other) => other !== route);
+  return (
+    otherRoutes.length > 0 && otherRoutes.every((other) => getMinutes(route) < getMinutes(other))
   );
 }
 

@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { useTheme } from '../../hooks/useTheme';
 import { FONT_SIZES, type Colors } from '../../theme';
+import { selectFonts } from '../../theme/fonts';
 
 const LINE_HEIGHT_RATIO = 1.3;
 export const MAX_FONT_SCALE = 1.5;
@@ -23,6 +24,7 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors, fonts } = useTheme();
+  const text = typeof props.children === 'string' ? props.children : '';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -30,7 +32,7 @@ export function Text({
       style={[
         {
           color: colors[color],
-          fontFamily: fonts[weight],
+          fontFamily: selectFonts(text, fonts)[weight],
           fontSize: FONT_SIZES[size],
           lineHeight: Math.round(FONT_SIZES[size] * LINE_HEIGHT_RATIO),
         },

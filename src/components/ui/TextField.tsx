@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { FONT_SIZES, RADII, SPACING, TOUCH_TARGETS } from '../../theme';
+import { selectFonts } from '../../theme/fonts';
 import { MAX_FONT_SCALE, Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
@@ -33,6 +34,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const Input = isInSheet ? SheetTextInput : TextInput;
   const focusColor = isFocused ? colors.brand : colors.surfaceInset;
+  const fontFamily = selectFonts(inputProps.value ?? '', fonts).regular;
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -62,7 +64,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.foreground, fontFamily: fonts.regular }, style]}
+          style={[styles.input, { color: colors.foreground, fontFamily }, style]}
         />
         {trailing}
       </View>
