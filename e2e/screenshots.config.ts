@@ -8,5 +8,5 @@ export default defineConfig<TestOptions>(baseConfig, {
   testMatch: 'screens/*.screens.ts',
   globalTeardown: './support/contactSheets.ts',
   timeout: 600_000,
-  projects: LANGUAGES.map((language) => ({ name: language, use: { language } })),
+  projects: LANGUAGES.map((language) => ({ name: language, use: { language, hasBasemap: true } })),
 });

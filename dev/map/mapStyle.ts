@@ -179,8 +179,8 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
       createAreaLayer('building', palette.building),
       createLineLayer('railway', 'railway', palette.railway, scaleWidth(1.5)),
       ...createRoadLayers(palette),
-      ...createRouteLayers(colorScheme),
       ...createLabelLayers(palette, language),
+      ...createRouteLayers(colorScheme),
     ],
   };
 }

@@ -21,7 +21,9 @@ async function assertPortIsFree(port: number): Promise<void> {
 }
 
 async function startDev(): Promise<void> {
-  const { DEV_MAP_FILE: mapFile, INIT_CWD: callerDirectory = '.' } = process.env;
+  const mapFile = process.env.DEV_MAP_FILE;
+  // npm runs a script in the project root, and keeps the caller's directory in INIT_CWD.
+  const callerDirectory = process.env.INIT_CWD ?? '.';
   const startServerCommand = createServerCommandStarter({
     DEV_MAP_FILE: mapFile ? path.resolve(callerDirectory, mapFile) : undefined,
   });

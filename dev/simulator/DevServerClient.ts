@@ -2,6 +2,7 @@ import createClient from 'openapi-fetch';
 
 import { readResponse, type ApiClient } from '../../src/services/api/apiClient';
 import { getTileKey } from '../../src/services/cameras/tileGrid';
+import { routeListSchema } from '../../src/services/navigation/navigationSchemas';
 import type { Camera, EventType, RoadEvent, Route } from '../../src/types/api';
 import type { Coordinates } from '../../src/types/geo';
 import type { paths } from '../../src/types/openapi';
@@ -68,7 +69,7 @@ export class DevServerClient {
         language: 'en',
       },
     });
-    return data?.routes[0] ?? null;
+    return data ? (routeListSchema.parse(data).routes[0] ?? null) : null;
   }
 
   /** Signs in through the Google stand-in and returns the headers of that session. */

@@ -8,7 +8,6 @@ import {
 import { getAngleDifferenceDeg, getDistanceM } from '../../src/engine/geometry/spherical';
 import type { Stores } from '../../src/stores';
 import type { Camera, CameraKind, Route } from '../../src/types/api';
-import type { Coordinates } from '../../src/types/geo';
 import type { SimulatedLocationProvider } from '../platform/SimulatedLocationProvider';
 import { DevServerClient } from './DevServerClient';
 import { PathPlanner } from './PathPlanner';
@@ -158,7 +157,11 @@ export class DriveSimulator {
     }
     const path = createPolyline(route.polyline);
     const projections = projectOntoSegments(path, pose, { maxDistanceM: MAX_ROUTE_DISTANCE_M });
-    const projection = findMinimum(projections, ({ distanceM }) => distanceM);
+    // The offset makes the earlier pass win where the route doubles back.
+    const projection = findMinimum(
+      projections,
+      ({ distanceM, offsetM }) => distanceM + offsetM / 10,
+    );
     if (projection) {
       this.setPath(path, projection.offsetM);
       this.isOnRoute = true;
@@ -172,7 +175,7 @@ export class DriveSimulator {
   }
 
   private relocateCar(pose: CarPose | null): void {
-    const previousPose: Coordinates | null = simulatorStore.getState().pose;
+    const previousPose = simulatorStore.getState().pose;
     if (previousPose && pose) {
       this.clock.skipTime(
         Math.round((getDistanceM(previousPose, pose) / RELOCATION_SPEED_MPS) * 1000),

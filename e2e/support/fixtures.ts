@@ -14,6 +14,8 @@ const SERVER_SETUP_TIMEOUT_MS = 180_000;
 export interface TestOptions {
   /** The default language of the drivers' phones. */
   language: Language;
+  /** Whether the map draws streets under its markers, which is slow without a GPU. */
+  hasBasemap: boolean;
 }
 
 interface TestFixtures extends TestOptions {
@@ -25,8 +27,10 @@ interface TestFixtures extends TestOptions {
 
 export const test = baseTest.extend<TestFixtures, { apiUrl: string }>({
   language: ['en', { option: true }],
+  hasBasemap: [false, { option: true }],
 
   apiUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const startServerCommand = createServerCommandStarter({
         DEV_DATABASE_NAME: `roadcue_e2e_${randomBytes(6).toString('hex')}`,
@@ -52,11 +56,16 @@ export const test = baseTest.extend<TestFixtures, { apiUrl: string }>({
     await provide(server);
   },
 
-  openDriver: async ({ browser, language, server }, provide) => {
+  openDriver: async ({ browser, hasBasemap, language, server }, provide) => {
     const drivers: Driver[] = [];
     await provide(async (options = {}) => {
       const driver = await Driver.create(browser, server, { language, ...options });
       drivers.push(driver);
+      if (!hasBasemap) {
+        await driver.page
+          .context()
+          .route('**/dev/tiles/**', (route) => route.fulfill({ status: 204 }));
+      }
       await driver.openApp(options.path);
       return driver;
     });

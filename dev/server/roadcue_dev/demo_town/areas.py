@@ -2,13 +2,13 @@
 
 import math
 
-from shapely import LineString, Point, Polygon, box, union_all
+from shapely import LineString, Point, box, union_all
 from shapely.affinity import rotate, scale
 
-from roadcue_dev.demo_town.osm_document import OsmDocument, create_name_tags
+from roadcue_dev.demo_town.osm_document import OsmDocument, Outline, create_name_tags
 
 
-def create_oval(x: float, y: float, x_radius: float, y_radius: float, angle_deg: float) -> Polygon:
+def create_oval(x: float, y: float, x_radius: float, y_radius: float, angle_deg: float) -> Outline:
     return rotate(scale(Point(x, y).buffer(1), x_radius, y_radius), angle_deg)
 
 

@@ -7,7 +7,7 @@ from random import Random
 from shapely import LineString, Point, Polygon, STRtree, get_parts, union_all
 
 from roadcue_dev.demo_town.areas import UNBUILT_AREA
-from roadcue_dev.demo_town.osm_document import Name, OsmDocument
+from roadcue_dev.demo_town.osm_document import Name, OsmDocument, Outline
 from roadcue_dev.demo_town.street_plan import ROUNDABOUT_CENTER, SUBURB_RADIUS_M, Street
 
 RANDOM_SEED = 1
@@ -44,7 +44,7 @@ def add_buildings(document: OsmDocument, streets: list[Street]) -> None:
                     document.add_area(footprint, tags)
 
 
-def create_plots(line: LineString, side: int, random: Random) -> Iterator[Polygon]:
+def create_plots(line: LineString, side: int, random: Random) -> Iterator[Outline]:
     """Yield rectangles along `line`: on its left for `side` 1 and on its right for -1."""
     start_m = 0.0
     while (end_m := start_m + random.uniform(*FRONTAGE_RANGE_M)) < line.length:
@@ -54,7 +54,7 @@ def create_plots(line: LineString, side: int, random: Random) -> Iterator[Polygo
         start_m = end_m + random.uniform(*GAP_RANGE_M)
 
 
-def fit_footprint(plot: Polygon, blocks: STRtree, neighbors: STRtree) -> Polygon | None:
+def fit_footprint(plot: Outline, blocks: STRtree, neighbors: STRtree) -> Polygon | None:
     """Return the part of `plot` that is clear of roads and neighbors, if a building fits on it."""
     free_area = plot.intersection(union_all(blocks.geometries[blocks.query(plot, "intersects")]))
     for neighbor in neighbors.geometries[neighbors.query(plot, "dwithin", GAP_RANGE_M[0])]:

@@ -5,7 +5,7 @@ from pathlib import Path
 
 import osmium
 from osmium.osm.mutable import Node, Relation, Way
-from shapely import LineString, Point, Polygon
+from shapely import LineString, MultiPolygon, Point, Polygon, get_parts
 
 from roadcue.geo import METERS_PER_DEGREE
 
@@ -14,6 +14,7 @@ CENTER_LAT = 54.25
 CENTER_LON = 3.25
 MAX_SEGMENT_LENGTH_M = 30
 
+type Outline = Polygon | MultiPolygon
 type Tags = dict[str, str]
 type Name = tuple[str, str]
 """A name in English and in Russian."""
@@ -56,8 +57,9 @@ class OsmDocument:
         self._ways.append(Way(id=len(self._ways) + 1, nodes=node_ids, tags=tags))
         return len(self._ways)
 
-    def add_area(self, polygon: Polygon, tags: Tags) -> None:
-        self.add_way(polygon.exterior, tags)
+    def add_area(self, outline: Outline, tags: Tags) -> None:
+        for polygon in get_parts(outline):
+            self.add_way(polygon.exterior, tags)
 
     def add_relation(self, members: list[Member], tags: Tags) -> None:
         self._relations.append(Relation(id=len(self._relations) + 1, members=members, tags=tags))

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, replace
 
-from shapely import Geometry, LineString, Point, get_parts, line_merge, union_all
+from shapely import Geometry, LineString, Point, get_coordinates, get_parts, line_merge, union_all
 
 from roadcue_dev.demo_town.areas import PARKS, RIVERBANK
 from roadcue_dev.demo_town.osm_document import Name, Tags
@@ -140,7 +140,7 @@ def create_street(name: Name, line: LineString, road_class: str) -> Street:
 
 def create_circle(center: Point, radius_m: float) -> LineString:
     """Return a counterclockwise circle, the driving direction of a roundabout."""
-    return LineString(center.buffer(radius_m, quad_segs=15).exterior.coords).reverse()
+    return LineString(get_coordinates(center.buffer(radius_m, quad_segs=15))).reverse()
 
 
 def clip_street(street: Street) -> list[Street]:
@@ -150,7 +150,7 @@ def clip_street(street: Street) -> list[Street]:
     if street.tags["highway"] == "residential":
         excluded_areas += [RIVERBANK, *PARKS.values()]
         town_radius_m = RING_RADIUS_M - 100
-    line: Geometry = street.line.difference(union_all(excluded_areas))
+    line = street.line.difference(union_all(excluded_areas))
     if street.tags["highway"] != "primary":
         line = line.intersection(Point(0, 0).buffer(town_radius_m))
     return [replace(street, line=part) for part in get_parts(line_merge(line, directed=True))]
