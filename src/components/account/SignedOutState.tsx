@@ -12,7 +12,7 @@ export function SignedOutState(): ReactElement {
       icon="person-outline"
       title={profile.guestTitle}
       message={profile.guestBody}
-      action={{ label: signIn.title, onPress: () => router.navigate('/sign-in') }}
+      action={{ label: signIn.action, onPress: () => router.navigate('/sign-in') }}
     />
   );
 }

@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { SPACING } from '../../theme';
 import { Text } from '../ui';
+
+/** A shorter screen drops the illustration, so that the field stays above the keyboard. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 
 interface StepHeadingProps {
   illustration: ReactNode;
@@ -11,9 +15,10 @@ interface StepHeadingProps {
 }
 
 export function StepHeading({ illustration, title, message }: StepHeadingProps): ReactElement {
+  const { height } = useScreenSize();
   return (
     <View style={styles.heading}>
-      {illustration}
+      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && illustration}
       <Text role="heading" size="heading" weight="bold" isCentered style={styles.title}>
         {title}
       </Text>

@@ -39,7 +39,7 @@ export function EventDetail({ event }: EventDetailProps): ReactElement {
   return (
     <>
       <View style={styles.header}>
-        <AlertBadge type={event.type} size={56} />
+        <AlertBadge type={event.type} size={52} />
         <View style={styles.titles}>
           <Text role="heading" size="title" weight="bold">
             {common.alertTypes[event.type]}
@@ -101,8 +101,8 @@ export function EventDetail({ event }: EventDetailProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + SPACING.xs },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, marginLeft: SPACING.sm + SPACING.xs },
   comment: { padding: SPACING.md },
   statuses: { gap: SPACING.xs },
 });

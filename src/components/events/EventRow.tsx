@@ -20,7 +20,6 @@ interface EventRowProps {
 
 export function EventRow({ event, serverTimeMs, distanceM, action }: EventRowProps): ReactElement {
   const translations = useTranslations();
-  const age = formatEventAge(event, serverTimeMs, translations);
 
   function openDetail(): void {
     router.navigate({ pathname: '/event/[id]', params: { id: event.id, backdrop: 'map' } });
@@ -31,25 +30,27 @@ export function EventRow({ event, serverTimeMs, distanceM, action }: EventRowPro
       <Touchable onPress={openDetail} style={styles.row} testID="event-row">
         <AlertBadge type={event.type} />
         <View style={styles.texts}>
-          <Text weight="bold">{translations.common.alertTypes[event.type]}</Text>
-          <Text size="label" color="foregroundMuted" numberOfLines={2}>
-            {event.comment || formatDirection(event, translations)}
-          </Text>
-          {event.isPending && (
-            <StatusLine icon="time-outline" color="caution" text={translations.events.pending} />
-          )}
-          {distanceM === undefined && !event.isPending && (
-            <StatusLine icon="time-outline" text={age} />
-          )}
-        </View>
-        {distanceM !== undefined && (
-          <View style={styles.figures}>
-            <Text weight="bold">{formatDistance(distanceM, translations)}</Text>
-            <Text size="caption" color="foregroundMuted" style={styles.age}>
-              {age}
+          <View style={styles.line}>
+            <Text weight="bold" style={styles.title}>
+              {translations.common.alertTypes[event.type]}
             </Text>
+            {distanceM !== undefined && (
+              <Text weight="bold">{formatDistance(distanceM, translations)}</Text>
+            )}
           </View>
-        )}
+          <View style={[styles.line, styles.wrappingLine]}>
+            <Text size="label" color="foregroundMuted" numberOfLines={2} style={styles.comment}>
+              {event.comment || formatDirection(event, translations)}
+            </Text>
+            {event.isPending ? (
+              <StatusLine icon="time-outline" color="caution" text={translations.events.pending} />
+            ) : (
+              <Text size="caption" color="foregroundMuted">
+                {formatEventAge(event, serverTimeMs, translations)}
+              </Text>
+            )}
+          </View>
+        </View>
       </Touchable>
       {action && <View style={styles.action}>{action}</View>}
     </Card>
@@ -66,8 +67,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm + SPACING.xs,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1 },
-  figures: { alignItems: 'flex-end', maxWidth: '30%' },
-  age: { textAlign: 'right' },
+  texts: { flex: 1, gap: SPACING.xs / 2 },
+  line: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACING.sm },
+  wrappingLine: { flexWrap: 'wrap' },
+  title: { flex: 1 },
+  // On a narrow screen the age moves below the comment instead of squeezing it.
+  comment: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   action: { paddingRight: SPACING.sm },
 });

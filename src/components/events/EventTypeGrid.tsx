@@ -5,13 +5,14 @@ import { useScreenSize } from '../../hooks/useScreenSize';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslations } from '../../hooks/useTranslations';
-import { RADII, SPACING, TOUCH_TARGETS } from '../../theme';
+import { MAX_CONTENT_WIDTH, RADII, SPACING, TOUCH_TARGETS } from '../../theme';
 import { EVENT_TYPES } from '../../types/alerts';
 import type { EventType } from '../../types/api';
 import { AlertBadge, Text, Touchable } from '../ui';
 
-/** The screen width that four labels need for each unit of font scale. */
-const WIDTH_PER_FONT_SCALE = 320;
+/** A cell of this width fits the longest word of a label at a font scale of 1. */
+const MIN_CELL_WIDTH = 80;
+const PORTRAIT_COLUMN_COUNT = 4;
 
 interface EventTypeGridProps {
   value: EventType | undefined;
@@ -22,7 +23,9 @@ export function EventTypeGrid({ value, onChange }: EventTypeGridProps): ReactEle
   const { colors } = useTheme();
   const { common, events } = useTranslations();
   const { device } = useServices().platform;
-  const { width } = useScreenSize();
+  const { width, isLandscape } = useScreenSize();
+  const columnCount = isLandscape ? EVENT_TYPES.length : PORTRAIT_COLUMN_COUNT;
+  const cellWidth = Math.min(width, MAX_CONTENT_WIDTH) / columnCount;
 
   function selectType(type: EventType): void {
     device.playHaptic('selection');
@@ -39,6 +42,7 @@ export function EventTypeGrid({ value, onChange }: EventTypeGridProps): ReactEle
           onPress={() => selectType(type)}
           style={[
             styles.cell,
+            { width: `${Math.floor(1000 / columnCount) / 10}%` },
             type === value && { borderColor: colors.brand, backgroundColor: colors.brandTint },
           ]}
         >
@@ -47,7 +51,7 @@ export function EventTypeGrid({ value, onChange }: EventTypeGridProps): ReactEle
             size="caption"
             weight="bold"
             isCentered
-            maxFontSizeMultiplier={Math.max(1, width / WIDTH_PER_FONT_SCALE)}
+            maxFontSizeMultiplier={Math.max(1, cellWidth / MIN_CELL_WIDTH)}
           >
             {common.alertTypes[type]}
           </Text>
@@ -60,7 +64,6 @@ export function EventTypeGrid({ value, onChange }: EventTypeGridProps): ReactEle
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
   cell: {
-    width: '25%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useReportForm } from '../../hooks/useReportForm';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTranslations } from '../../hooks/useTranslations';
 import { formatDistance } from '../../i18n/formatters';
 import { MAX_COMMENT_LENGTH } from '../../services/events/eventRules';
@@ -24,9 +25,13 @@ import {
 } from '../ui';
 import { EventTypeGrid } from './EventTypeGrid';
 
+/** On a shorter screen Report precedes the optional fields, so a plain report needs no scroll. */
+const MIN_HEIGHT_FOR_WHOLE_FORM = 640;
+
 export function ReportSheet(): ReactElement {
   const translations = useTranslations();
   const texts = translations.events.report;
+  const isShortScreen = useScreenSize().height < MIN_HEIGHT_FOR_WHOLE_FORM;
   const sheetRef = useRef<BottomSheet>(null);
   const report = useReportForm(closeSheet);
   const { control } = report.form;
@@ -47,6 +52,14 @@ export function ReportSheet(): ReactElement {
     if (report.mapPointDistanceM === null) return texts.atPosition;
     return texts.formatAtPoint(formatDistance(report.mapPointDistanceM, translations));
   }
+
+  const submitButton = (
+    <Button
+      label={texts.submit}
+      isDisabled={!type.field.value || !report.hasPosition || report.isQueued}
+      onPress={report.submitReport}
+    />
+  );
 
   return (
     <Sheet
@@ -72,6 +85,7 @@ export function ReportSheet(): ReactElement {
         />
       </View>
       <EventTypeGrid value={type.field.value} onChange={type.field.onChange} />
+      {isShortScreen && submitButton}
       {report.hasCourse && (
         <Section title={texts.directionLabel}>
           <SegmentedControl
@@ -97,11 +111,7 @@ export function ReportSheet(): ReactElement {
           </Text>
         }
       />
-      <Button
-        label={texts.submit}
-        isDisabled={!type.field.value || !report.hasPosition || report.isQueued}
-        onPress={report.submitReport}
-      />
+      {!isShortScreen && submitButton}
       <ConfirmDialog
         {...dialogProps}
         title={texts.discardTitle}

@@ -20,7 +20,7 @@ export function GuestCard(): ReactElement {
           </Text>
         </View>
       </View>
-      <Button label={signIn.title} size="medium" onPress={() => router.navigate('/sign-in')} />
+      <Button label={signIn.action} size="medium" onPress={() => router.navigate('/sign-in')} />
     </Card>
   );
 }

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 68 },
+  value: { minWidth: 68, paddingHorizontal: SPACING.xs },
 });

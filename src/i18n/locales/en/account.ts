@@ -1,6 +1,7 @@
 export const account = {
   signIn: {
     title: 'Sign in',
+    action: 'Sign in',
     body: 'Report what you see, vote on events and keep your settings on every phone.',
     emailLabel: 'Email',
     emailPlaceholder: 'you@example.com',

@@ -3,6 +3,7 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   signIn: {
     title: 'Вход',
+    action: 'Войти',
     body: 'Сообщайте о событиях, голосуйте и храните настройки на всех своих телефонах.',
     emailLabel: 'Электронная почта',
     emailPlaceholder: 'you@example.com',
@@ -13,7 +14,7 @@ export const account: typeof english = {
     emailNote: 'Пароль не нужен. Другие водители не увидят вашу почту.',
     privacy: 'Конфиденциальность',
     codeTitle: 'Проверьте почту',
-    formatCodeBody: (email) => `Мы отправили код из 6 цифр на ${email}`,
+    formatCodeBody: (email) => `Мы отправили 6-значный код на ${email}`,
     codeLabel: 'Код',
     incompleteCode: 'Введите все 6 цифр.',
     verify: 'Подтвердить',
