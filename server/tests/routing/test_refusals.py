@@ -8,6 +8,7 @@ from roadcue.maps.models import ImportedMap
 from roadcue.routing import graph_runner
 from roadcue.routing.graph import RoutingGraph
 from tests.routing.road_network import HIGHWAY_START, MAIN_END, MAIN_START, post_route_request
+from tests.support.servers import wait_until
 
 
 def get_refusal(response):
@@ -56,6 +57,18 @@ async def test_unconnected_roads_have_no_route(client):
     response = await post_route_request(client, MAIN_START, HIGHWAY_START)
 
     assert get_refusal(response) == (422, "no_route")
+
+
+async def test_graph_keeps_loading_after_a_request_stops_waiting(client, monkeypatch):
+    monkeypatch.setattr(graph_runner, "MAX_LOAD_WAIT_S", 0)
+
+    async def is_route_planned():
+        return (await post_route_request(client, MAIN_START, MAIN_END)).is_success
+
+    response = await post_route_request(client, MAIN_START, MAIN_END)
+
+    assert get_refusal(response) == (503, "service_unavailable")
+    assert await wait_until(is_route_planned)
 
 
 async def test_other_requests_are_served_during_a_route_search(client, blocked_request):

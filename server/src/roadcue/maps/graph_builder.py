@@ -8,6 +8,7 @@ import subprocess
 import sys
 from contextlib import closing
 from pathlib import Path
+from tempfile import NamedTemporaryFile
 from typing import Any
 
 import valhalla
@@ -26,6 +27,15 @@ def create_default_config() -> dict[str, Any]:
     config = copy.deepcopy(valhalla.get_config(tile_extract="", tile_dir=""))
     config["mjolnir"]["traffic_extract"] = ""
     return config
+
+
+def create_actor(config: dict[str, Any], archive_path: Path) -> valhalla.Actor:
+    """Open the archive. Given a dictionary, Valhalla would leave a temporary file behind."""
+    config["mjolnir"]["tile_extract"] = str(archive_path)
+    with NamedTemporaryFile("w", suffix=".json") as config_file:
+        json.dump(config, config_file)
+        config_file.flush()
+        return valhalla.Actor(config_file.name)
 
 
 def build_graph(osm_path: Path, build_directory: Path, progress: Progress) -> Path:

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Iterable, Sequence
+from heapq import nlargest
 from itertools import combinations
 from typing import NamedTuple
 
@@ -17,6 +18,8 @@ from roadcue.places.schemas import PlaceCategory
 from roadcue.places.terms import CONTEXT_MARK, quote_term
 
 MAX_CANDIDATE_COUNT = 80
+# Bounds the work of one query. Its shorter words still count in the ranking.
+MAX_REQUIRED_COUNT = 4
 MIN_NEARBY_CANDIDATE_COUNT = 20
 MAX_BROAD_WORD_LENGTH = 2
 # The distance cost is DISTANCE_WEIGHT * ln(1 + distance / DISTANCE_UNIT_M).
@@ -114,7 +117,7 @@ def select_required_tokens(tokens: Sequence[Token]) -> list[Token]:
         {TokenKind.INITIAL, TokenKind.FILLER, TokenKind.NUMBER, TokenKind.POSTCODE},
     ):
         if required_tokens := [token for token in tokens if token.kind in kinds]:
-            return required_tokens
+            return nlargest(MAX_REQUIRED_COUNT, required_tokens, key=lambda token: len(token.term))
     return []
 
 

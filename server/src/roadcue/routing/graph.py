@@ -7,14 +7,13 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from functools import lru_cache
 from pathlib import Path
-from tempfile import NamedTemporaryFile
 from typing import Any, NamedTuple
 
 import orjson
 from valhalla import Actor
 
 from roadcue.geo import Position, get_angle_difference_deg
-from roadcue.maps.graph_builder import create_default_config
+from roadcue.maps.graph_builder import create_actor, create_default_config
 
 MAX_ROUTE_SPAN_M = 3_000_000
 MAX_CLOSED_DIRECTION_COUNT = 2_000
@@ -50,16 +49,12 @@ class RoutingGraph:
 
     def __init__(self, archive_path: Path, actor_count: int) -> None:
         config = create_default_config()
-        config["mjolnir"]["tile_extract"] = str(archive_path)
         config["loki"]["service_defaults"]["search_cutoff"] = MAX_ENDPOINT_DISTANCE_M
         config["service_limits"]["auto"]["max_distance"] = MAX_ROUTE_SPAN_M
         config["service_limits"]["max_exclude_locations"] = MAX_CLOSED_DIRECTION_COUNT
         self._idle_actors: queue.LifoQueue[Actor] = queue.LifoQueue()
-        with NamedTemporaryFile("w", suffix=".json") as config_file:
-            json.dump(config, config_file)
-            config_file.flush()
-            for _ in range(actor_count):
-                self._idle_actors.put(Actor(config_file.name))
+        for _ in range(actor_count):
+            self._idle_actors.put(create_actor(config, archive_path))
         # Cameras and events recur in many routes, and the graph never changes.
         self.get_cached_road_points = lru_cache(SNAP_CACHE_SIZE)(self.find_road_points)
 
