@@ -1,6 +1,7 @@
 """The production entry: real adapters, and uvicorn with its worker processes."""
 
 import asyncio
+import gc
 import resource
 from contextlib import ExitStack, suppress
 from dataclasses import dataclass
@@ -42,12 +43,15 @@ def create_production_app() -> FastAPI:
     """Create the application of one worker process."""
     settings = ServerSettings()
     configure_logging(settings.log_level)
-    return create_app(
+    app = create_app(
         settings,
         SmtpMailer(settings.smtp_url, settings.mail_from),
         GoogleTokenVerifier(settings.google_client_ids),
         get_utc_now,
     )
+    # Full collections would otherwise scan every imported module, and stall requests meanwhile.
+    gc.freeze()
+    return app
 
 
 def run_server(

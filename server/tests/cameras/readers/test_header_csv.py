@@ -82,6 +82,10 @@ def test_car_limit_is_preferred_to_lorry_limit():
     assert read_one_record(text).speed_limit_kmh == 90
 
 
+def test_id_column_that_mentions_speed_is_not_the_limit():
+    assert read_one_record("speed_camera_id,lat,lon\n60,55.7,37.6").speed_limit_kmh is None
+
+
 def test_mph_in_the_header_converts_the_limit():
     assert read_one_record("lat,lon,Limit (mph)\n51.5,-0.1,30").speed_limit_kmh == 48
 

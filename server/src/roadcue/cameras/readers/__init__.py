@@ -22,7 +22,7 @@ OSM_SIGNATURE = re.compile(rb"^\0\0\0.{3}OSMHeader|^\x1f\x8b|^BZh|<osm[\s>]", re
 UNSUPPORTED_SIGNATURES = {
     rb"^PK\x03\x04": "a ZIP archive or an Excel workbook; unpack it or save it as CSV",
     rb"^\xd0\xcf\x11\xe0": "an Excel workbook; save it as CSV",
-    rb"(?i)<(!doctype )?html": "an HTML page and not a camera list",
+    rb"(?is)^\W*<.*\bhtml": "an HTML page and not a camera list",
     rb"<(kml|gpx)[\s>]": "KML or GPX; convert it to GeoJSON or CSV",
 }
 

@@ -33,10 +33,11 @@ SPEED_WORDS = (
     r"speed|limit|vitesse|velocida|velocita|geschwindigkeit|tempo|\bvma\b|скорост|огранич|лимит"
 )
 LORRY_WORDS = r"truck|lorry|hgv|lourd|pesad|pesant|camion|lkw|груз"
+NON_LIMIT_WORDS = r"\b(id|name|cam|camera|type|units?|date)\b"
 
 # For each field, patterns of normalized column names, the most specific first.
 COLUMN_PATTERNS: dict[FieldName, tuple[str, ...]] = {
-    "id": (r"id", r"(camera|cam|radar|site) id|id (camera|radar)|idx|identifi(er|ant)"),
+    "id": (r"id", r"(speed )?(camera|cam|radar|site) id|id (camera|radar)|idx|identifi(er|ant)"),
     "lat": (
         rf"(gps )?(lat|latitude?|latitudine|breite(ngrad)?|широта){DEGREE_SUFFIX}",
         r"((point|coord) )?y",
@@ -49,7 +50,7 @@ COLUMN_PATTERNS: dict[FieldName, tuple[str, ...]] = {
     "heading_deg": (rf"(heading|bearing|azimuth?|course|азимут|курс){DEGREE_SUFFIX}",),
     "speed_limit_kmh": (
         r"(speed ?limit|max ?speed)( (km ?h|kph|mph))?",
-        rf"(?!.*({LORRY_WORDS})).*({SPEED_WORDS}).*",
+        rf"(?!.*({LORRY_WORDS}|{NON_LIMIT_WORDS})).*({SPEED_WORDS}).*",
     ),
 }
 

@@ -23,7 +23,9 @@ def read_osm_file(path: Path) -> ReadResult:
     try:
         return read_osm_elements(load_elements(path))
     except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
-        raise CommandError(f"not a readable OpenStreetMap file: {error}") from error
+        raise CommandError(
+            f"not a readable OpenStreetMap file ({error}); other formats must be uncompressed"
+        ) from error
 
 
 def load_elements(path: Path) -> OsmElements:

@@ -8,13 +8,16 @@ from collections.abc import Iterable
 from functools import partial
 from itertools import pairwise, product
 
-from roadcue.cameras.readers.osm_elements import OsmElements, OsmRelation, OsmWay, Tags
+from roadcue.cameras.readers.osm_elements import OsmElements, OsmRelation, OsmWay
 from roadcue.cameras.readers.records import Point
 from roadcue.cameras.readers.values import normalize_heading
 from roadcue.geo import get_angle_difference_deg, get_bearing_deg, get_distance_m
+from roadcue.roads.importer import get_driving_direction
 
 MAX_HEADING_SPREAD_DEG = 45
 MAX_BEND_DEG = 80
+# By driving direction, the headings of traffic relative to the order of a way's nodes.
+TRAVEL_OFFSETS_DEG = {1: (0,), -1: (180,), 0: (0, 180)}
 NON_ROAD_HIGHWAYS = {"footway", "path", "cycleway", "steps", "pedestrian", "platform"}
 
 
@@ -25,23 +28,11 @@ def index_road_headings(ways: Iterable[OsmWay]) -> dict[Point, list[float]]:
         if "highway" not in way.tags or way.tags["highway"] in NON_ROAD_HIGHWAYS:
             continue
         for start, end in way.iterate_segments():
-            for offset_deg in get_travel_offsets_deg(way.tags):
+            for offset_deg in TRAVEL_OFFSETS_DEG[get_driving_direction(way.tags)]:
                 heading_deg = get_bearing_deg(*start, *end) + offset_deg
                 headings_by_point[start].append(heading_deg)
                 headings_by_point[end].append(heading_deg)
     return headings_by_point
-
-
-def get_travel_offsets_deg(tags: Tags) -> tuple[int, ...]:
-    """Return the permitted directions of travel, relative to the order of the way's nodes."""
-    is_one_way_by_default = tags["highway"] == "motorway" or tags.get("junction") == "roundabout"
-    match tags.get("oneway", "yes" if is_one_way_by_default else "no"):
-        case "yes" | "true" | "1":
-            return (0,)
-        case "-1" | "reverse":
-            return (180,)
-        case _:
-            return (0, 180)
 
 
 def get_relation_headings(
