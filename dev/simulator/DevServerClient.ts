@@ -69,7 +69,7 @@ export class DevServerClient {
         language: 'en',
       },
     });
-    return data ? (routeListSchema.parse(data).routes[0] ?? null) : null;
+    return data ? routeListSchema.parse(data).routes[0] : null;
   }
 
   /** Signs in through the Google stand-in and returns the headers of that session. */

@@ -45,9 +45,9 @@ def add_areas(document: OsmDocument) -> None:
     document.add_area(RIVERBANK, {"landuse": "grass"})
     document.add_area(RIVER, {"natural": "water", "water": "river"})
     document.add_way(RIVER_AXIS, {"waterway": "river"} | create_name_tags(("Alder", "Ольха")))
-    for name, outline in PARKS.items():
-        document.add_area(outline, {"leisure": "park"} | create_name_tags(name))
-    for outline in LAKES:
-        document.add_area(outline, {"natural": "water"})
-    for outline in FORESTS:
-        document.add_area(outline, {"landuse": "forest"})
+    for name, park in PARKS.items():
+        document.add_area(park, {"leisure": "park"} | create_name_tags(name))
+    for lake in LAKES:
+        document.add_area(lake, {"natural": "water"})
+    for forest in FORESTS:
+        document.add_area(forest, {"landuse": "forest"})
