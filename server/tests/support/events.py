@@ -22,6 +22,7 @@ async def insert_event(session, now, **columns):
         **ORIGIN,
         "direction": EventDirection.BOTH,
         "comment": "",
+        "needs_approaches": False,
         "created_at": now,
         "received_at": now,
         "expires_at": now + timedelta(hours=24),

@@ -37,7 +37,7 @@ class GoogleTokenVerifier:
             raise ApiError(503, ErrorCode.GOOGLE_UNAVAILABLE, "The server has no GOOGLE_CLIENT_IDS")
         certificates = await self._load_certificates()
         try:
-            claims = jwt.decode(
+            claims = jwt.decode(  # type: ignore[no-untyped-call]  # google-auth does not annotate it.
                 id_token,
                 certs=certificates,
                 audience=self._client_ids,

@@ -38,6 +38,9 @@ class Event(Base):
         Index(
             "ix_events_active_expires_at", "expires_at", postgresql_where=text("state = 'active'")
         ),
+        Index(
+            "ix_events_needing_approaches", "received_at", postgresql_where=text("needs_approaches")
+        ),
         Index(None, "author_id", "received_at"),
     )
 
@@ -70,6 +73,7 @@ class Event(Base):
     refutes: Mapped[int] = mapped_column(default=0)
     reactions: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     approaches: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    needs_approaches: Mapped[bool] = mapped_column(default=True)
     revision: Mapped[int] = mapped_column(default=1)
 
     @property

@@ -19,7 +19,6 @@ from roadcue.events.enums import EventState, EventType, VoteValue
 from roadcue.events.models import Event, Flag, Vote
 from roadcue.events.queries import is_active_at
 from roadcue.events.rules import HIDING_REFUTE_MARGIN
-from roadcue.events.service import build_event_approaches
 from roadcue.users.models import Account
 
 HIDING_FLAG_COUNT = 3
@@ -35,16 +34,13 @@ OPEN_FLAG_COUNTS = (
 
 
 async def remove_abusive_events(session: AsyncSession, now: datetime) -> int:
-    """Hide flagged events, suspend repeat authors, and return the count of hidden events.
-
-    Locked rows are left for the next run: requests lock an account before its events, so waiting
-    for them here could deadlock.
-    """
+    """Hide flagged events, suspend repeat authors, and return the count of hidden events."""
     result = await session.scalars(
         select(Event)
         .join(OPEN_FLAG_COUNTS)
         .where(is_active_at(now), OPEN_FLAG_COUNTS.c.flag_count >= HIDING_FLAG_COUNT)
-        .with_for_update(of=Event, skip_locked=True)
+        .order_by(Event.id)
+        .with_for_update(of=Event)
     )
     events = result.all()
     for event in events:
@@ -66,6 +62,7 @@ async def suspend_repeat_authors(session: AsyncSession, now: datetime) -> None:
         .group_by(Event.author_id)
         .having(func.count() >= SUSPENSION_HIDDEN_COUNT)
     )
+    # Requests lock an account before events, so a locked one is left for the next run.
     accounts = await session.scalars(
         select(Account)
         .where(Account.id.in_(repeat_author_ids), Account.suspended_at.is_(None))
@@ -125,6 +122,6 @@ async def restore_event(session: AsyncSession, event_id: UUID, now: datetime) ->
         await recount_votes(session, event, now)
     event.state = EventState.ACTIVE
     event.hidden_at = None
-    event.approaches = await build_event_approaches(session, event)
+    event.needs_approaches = True
     event.revision += 1
     await publish_event(session, event, "event.created")

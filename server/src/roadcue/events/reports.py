@@ -16,7 +16,7 @@ from roadcue.events.locks import lock_duplicate_area
 from roadcue.events.models import Event, WriteReceipt
 from roadcue.events.queries import is_active_at, is_recent_report, is_within
 from roadcue.events.schemas import EventReport
-from roadcue.events.service import build_event_approaches, require_unexpired
+from roadcue.events.service import require_unexpired
 from roadcue.geo import get_distance_m
 from roadcue.users.models import Account
 
@@ -100,7 +100,7 @@ async def merge_report(
     )
     if is_widened:
         event.direction = EventDirection.BOTH
-        event.approaches = await build_event_approaches(session, event)
+        event.needs_approaches = True
     if not is_own_event:
         await apply_vote(session, event, account.id, VoteValue.CONFIRM, tapped_at, now)
     if is_widened or not is_own_event:
@@ -140,7 +140,6 @@ async def create_event(
         received_at=now,
         expires_at=tapped_at + rules.LIFETIME_BY_TYPE[report.type],
     )
-    event.approaches = await build_event_approaches(session, event)
     session.add(event)
     try:
         await session.flush()

@@ -9,8 +9,10 @@ from fastapi import APIRouter, FastAPI, Query, Request, Response
 from roadcue.auth.dependencies import ContributingAccount, OptionalAccount, WritingAccount
 from roadcue.dependencies import RequestSession, RequestTime
 from roadcue.events import feedback, service
+from roadcue.events.approaches import update_next_approaches
 from roadcue.events.documents import EventDocumentCache
-from roadcue.events.expiry import run_expiry_loop
+from roadcue.events.maintenance import expire_events
+from roadcue.events.polling import poll_forever
 from roadcue.events.reports import submit_report
 from roadcue.events.schemas import (
     Area,
@@ -26,8 +28,12 @@ from roadcue.realtime.background import run_in_background
 
 @asynccontextmanager
 async def manage_events(app: FastAPI) -> AsyncIterator[None]:
-    app.state.event_documents = EventDocumentCache()
-    async with run_in_background(run_expiry_loop(app.state.session_factory, app.state.clock)):
+    state = app.state
+    state.event_documents = EventDocumentCache()
+    async with (
+        run_in_background(poll_forever(expire_events, state.session_factory, state.clock)),
+        run_in_background(poll_forever(update_next_approaches, state.session_factory, state.clock)),
+    ):
         yield
 
 

@@ -61,7 +61,7 @@ class RoadEvent(BaseModel):
     reactions: list[ReactionCount]
     state: EventState
     revision: int = Field(description="Grows with every change of the event.")
-    approaches: ApproachMap | None
+    approaches: ApproachMap | None = Field(description="Null off the map, and just after a report.")
 
 
 class EventList(BaseModel):

@@ -1,10 +1,9 @@
 """Lookup, presentation and deletion of one event, and the approach paths of all."""
 
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roadcue.errors import ApiError, ErrorCode
@@ -13,7 +12,6 @@ from roadcue.events.enums import EventState
 from roadcue.events.models import Event, Flag, Reaction, Vote, WriteReceipt
 from roadcue.events.queries import is_active_at
 from roadcue.events.schemas import EventDetail, RoadEvent
-from roadcue.roads.approaches import ApproachTarget, build_approach_map
 
 
 async def get_event(
@@ -69,17 +67,9 @@ async def delete_event(session: AsyncSession, event_id: UUID, user_id: UUID) -> 
         await publish_change(session, event)
 
 
-async def build_event_approaches(session: AsyncSession, event: Event) -> dict[str, Any] | None:
-    target = ApproachTarget(str(event.id), event.lat, event.lon, event.traffic_heading_deg)
-    approach_map = await build_approach_map(session, [target])
-    return approach_map.model_dump(mode="json") if approach_map else None
-
-
 async def rebuild_event_approaches(session: AsyncSession, now: datetime) -> None:
-    """Update the active events after a map import. Changed events stay locked until the commit."""
-    events = await session.scalars(select(Event).where(is_active_at(now)).order_by(Event.id))
-    for event in events.all():
-        if await build_event_approaches(session, event) != event.approaches:
-            await session.refresh(event, with_for_update=True)
-            event.approaches = await build_event_approaches(session, event)
-            await publish_change(session, event)
+    """Have the API workers rebuild the approaches of every active event, after a map import."""
+    active_ids = select(Event.id).where(is_active_at(now)).order_by(Event.id).with_for_update()
+    await session.execute(
+        update(Event).where(Event.id.in_(active_ids)).values(needs_approaches=True)
+    )

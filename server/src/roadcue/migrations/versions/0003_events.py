@@ -58,6 +58,7 @@ def upgrade() -> None:
         sa.Column("refutes", sa.Integer, nullable=False),
         sa.Column("reactions", JSONB, nullable=False),
         sa.Column("approaches", JSONB),
+        sa.Column("needs_approaches", sa.Boolean, nullable=False),
         sa.Column("revision", sa.Integer, nullable=False),
         sa.Index(
             "ix_events_active_location",
@@ -66,6 +67,11 @@ def upgrade() -> None:
             postgresql_where=is_active,
         ),
         sa.Index("ix_events_active_expires_at", "expires_at", postgresql_where=is_active),
+        sa.Index(
+            "ix_events_needing_approaches",
+            "received_at",
+            postgresql_where=sa.text("needs_approaches"),
+        ),
         sa.Index("ix_events_author_id_received_at", "author_id", "received_at"),
     )
     create_feedback_table("votes", sa.Column("value", ENUM_TEXT, nullable=False))
