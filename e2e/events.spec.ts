@@ -92,7 +92,7 @@ test('acceptance 9: in airplane mode a cached camera alerts and the events are m
 }) => {
   const driver = await openDriver();
   await driver.waitForCameras();
-  await addEventAhead(server, driver, { type: 'road_works', distanceM: 2500 });
+  await addEventAhead(server, driver, { type: 'road_works', distanceM: 950 });
   await driver.setSimulatorState({ isOffline: true });
   await driver.openApp();
 

@@ -1,7 +1,8 @@
 import type { DevServerClient } from '../../dev/simulator/DevServerClient';
 import { SAMPLE_REPORTS } from '../../dev/simulator/sampleEvents';
-import { ALL_PERMISSIONS, type Driver } from '../support/Driver';
-import { addEventAhead, getButton, getMarker } from '../support/events';
+import { movePosition } from '../../src/engine/geometry/spherical';
+import { ALL_PERMISSIONS } from '../support/Driver';
+import { addEvent, addEventAhead, getButton, getMarker } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -18,23 +19,17 @@ async function addReactions(server: DevServerClient, eventId: string) {
   }
 }
 
-async function captureWithoutToasts(driver: Driver, name: string, hasLandscape = false) {
-  await captureScreen(driver, name, {
-    hasLandscape,
-    restoreState: () => driver.setStoreState('toasts', { toasts: [] }),
-  });
-}
-
 test('events-list', async ({ openDriver, server }) => {
   const driver = await openDriver({ path: '/events' });
   const { page, texts } = driver;
   await expect(page.getByText(texts.events.list.emptyTitle)).toBeVisible();
   await captureScreen(driver, 'events-empty');
 
+  const pose = await driver.getPose();
   for (const [index, report] of SAMPLE_REPORTS.entries()) {
-    await addEventAhead(server, driver, { ...report, distanceM: 350 + index * 600 });
+    await addEvent(server, driver, { ...report, ...movePosition(pose, 0, 850 * 2 ** index) });
   }
-  await addEventAhead(server, driver, { type: 'closure', distanceM: 1200 });
+  await addEventAhead(server, driver, { type: 'closure', distanceM: 350 });
   await captureScreen(driver, 'events');
 
   await page.getByRole('radio', { name: texts.common.alertTypes.fixed_camera }).click();
@@ -44,7 +39,9 @@ test('events-list', async ({ openDriver, server }) => {
   await driver.signIn();
   await driver.setSimulatorState({ isOffline: true });
   await page.evaluate(() => window.roadcue.services.events.reportEvent({ type: 'mobile_radar' }));
-  await captureWithoutToasts(driver, 'events-offline');
+  await captureScreen(driver, 'events-offline', {
+    restoreState: () => driver.setStoreState('toasts', { toasts: [] }),
+  });
 });
 
 test('events-unavailable', async ({ openDriver }) => {
@@ -97,11 +94,8 @@ test('event-detail-states', async ({ openDriver, server }) => {
   await captureScreen(driver, 'event-detail-own');
 
   await driver.openApp('/events');
-  await addEventAhead(server, driver, {
-    type: 'road_works',
-    comment: LONG_COMMENT,
-    distanceM: 3500,
-  });
+  const position = movePosition(await driver.getPose(), 0, 3500);
+  await addEvent(server, driver, { ...position, type: 'road_works', comment: LONG_COMMENT });
   await driver.setSimulatorState({ isOffline: true });
   await page.getByTestId('event-row').last().click();
   await captureScreen(driver, 'event-detail-far-offline');

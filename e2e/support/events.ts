@@ -33,18 +33,22 @@ export async function reportFromSheet(driver: Driver, type: EventType) {
   await expect(page.getByText(texts.events.report.title)).toBeHidden();
 }
 
-/** Another driver reports an event on the road ahead, and `driver` receives it. */
-export async function addEventAhead(
-  server: DevServerClient,
-  driver: Driver,
-  { distanceM = 100, ...report }: Pick<Report, 'type' | 'comment'> & { distanceM?: number },
-) {
-  const position = await driver.getPoseAhead(distanceM);
-  const event = await server.reportEvent(`author-${driver.email}`, { ...position, ...report });
+/** Another driver reports an event, and `driver` receives it. */
+export async function addEvent(server: DevServerClient, driver: Driver, report: Report) {
+  const event = await server.reportEvent(`author-${driver.email}`, report);
   await driver.page.waitForFunction(
     (eventId) =>
       window.roadcue.services.stores.events.getState().events.some(({ id }) => id === eventId),
     event.id,
   );
   return event;
+}
+
+/** Like `addEvent`, on the road ahead of the car. */
+export async function addEventAhead(
+  server: DevServerClient,
+  driver: Driver,
+  { distanceM = 100, ...report }: Pick<Report, 'type' | 'comment'> & { distanceM?: number },
+) {
+  return addEvent(server, driver, { ...(await driver.getPoseAhead(distanceM)), ...report });
 }
