@@ -5,13 +5,14 @@ test('the car starts a route home and shows the camera on it', async ({ openDriv
   const driver = await openDriver(CAR_OPTIONS);
   const car = getCarDisplay(driver);
   await driver.waitForCameras();
-  await saveHome(driver, 'Alderford Zoo');
+  await saveHome(driver, 'Alderford University');
 
   await pressCarButton(driver, 'Go to');
   await pressCarButton(driver, 'Home');
 
   await expect(car.getByRole('button', { name: 'End' })).toBeVisible();
-  await driver.driveUntilVisible(car.getByText('Speed camera · limit 60'));
+  await driver.driveFor(12);
+  await expect(car.getByText('Speed camera · limit 60')).toBeVisible();
 });
 
 test('a report from the car waits in the queue and then reaches the server', async ({

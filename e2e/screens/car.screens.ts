@@ -22,7 +22,7 @@ test('car', async ({ openDriver }) => {
   const { car, common } = driver.texts;
   await driver.waitForCameras();
   await driver.signIn();
-  await saveHome(driver, 'Alderford Zoo');
+  await saveHome(driver, 'Alderford University');
 
   await pressCarButton(driver, car.report);
   await captureCar(driver, 'car-report');
@@ -32,6 +32,7 @@ test('car', async ({ openDriver }) => {
 
   await pressCarButton(driver, car.home);
   await expect(getCarDisplay(driver).getByRole('button', { name: car.end })).toBeVisible();
-  await driver.driveUntilVisible(getCarDisplay(driver).getByText(common.alertTypes.fixed));
+  await driver.driveFor(20);
+  await expect(getCarDisplay(driver).getByText(common.alertTypes.fixed)).toBeVisible();
   await captureCar(driver, 'car-guidance');
 });

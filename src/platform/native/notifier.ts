@@ -1,4 +1,11 @@
-import * as Notifications from 'expo-notifications';
+import {
+  AndroidImportance,
+  AndroidNotificationVisibility,
+  dismissNotificationAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { Notifier } from '../notifications';
@@ -11,7 +18,7 @@ const SOUND_FILE = 'alert.wav';
 
 export function createNotifier(): Notifier {
   // In the foreground the alert card and the audio queue have already given the alert.
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: false,
       shouldShowList: false,
@@ -26,16 +33,16 @@ export function createNotifier(): Notifier {
         return;
       }
       const sharedOptions = {
-        importance: Notifications.AndroidImportance.HIGH,
-        lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
+        importance: AndroidImportance.HIGH,
+        lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
         showBadge: false,
       };
-      await Notifications.setNotificationChannelAsync(AUDIBLE_CHANNEL_ID, {
+      await setNotificationChannelAsync(AUDIBLE_CHANNEL_ID, {
         ...sharedOptions,
         name: names.audible,
         sound: SOUND_FILE,
       });
-      await Notifications.setNotificationChannelAsync(SILENT_CHANNEL_ID, {
+      await setNotificationChannelAsync(SILENT_CHANNEL_ID, {
         ...sharedOptions,
         name: names.silent,
         sound: null,
@@ -44,13 +51,13 @@ export function createNotifier(): Notifier {
     },
     async showNotification({ id, title, body, hasSound }) {
       const channelId = hasSound ? AUDIBLE_CHANNEL_ID : SILENT_CHANNEL_ID;
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: hasSound && SOUND_FILE, interruptionLevel: 'timeSensitive' },
         // Both triggers deliver at once.
         trigger: Platform.OS === 'android' ? { channelId } : null,
       });
     },
-    dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+    dismissNotification: (id) => dismissNotificationAsync(id),
   };
 }

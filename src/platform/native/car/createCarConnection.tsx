@@ -48,7 +48,12 @@ export function createCarConnection(firstFrame: CarFrame, sendAction: SendAction
     onDidPan: ({ x, y }) => sendAction({ kind: 'pan', deltaX: x, deltaY: y }),
     onDidUpdateZoomGestureWithCenter: (_center, scale) =>
       scale > 0 && sendAction({ kind: 'zoom', levelDelta: Math.log2(scale) }),
-    onStopNavigation: () => sendAction({ kind: 'endRoute' }),
+    onStopNavigation() {
+      // Android Auto can also stop navigation when it disconnects; the phone then keeps guiding.
+      if (HybridAutoPlay.isConnected()) {
+        sendAction({ kind: 'endRoute' });
+      }
+    },
   });
 
   function applyTrip(trip: CarTrip | null, previousTrip: CarTrip | null): void {

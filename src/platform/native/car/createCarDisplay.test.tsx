@@ -27,6 +27,7 @@ const ALERTED = { drive: { alerts: [ALERT] } };
 beforeEach(() => {
   jest.restoreAllMocks();
   jest.clearAllMocks();
+  native.isConnected.mockReturnValue(true);
   jest.spyOn(AppRegistry, 'registerComponent');
   // Like the real function, this returns a source that is already resolved unchanged.
   jest
@@ -71,11 +72,11 @@ describe('the connection', () => {
     expect(native.startNavigation).toHaveBeenCalledTimes(2);
   });
 
-  it('does not end the route when the car disconnects', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const { events, onAction } = await connectCar(presentTestFrame(GUIDED));
+  it('does not end the route when a disconnect stops navigation', async () => {
+    const { mapConfig, onAction } = await connectCar(presentTestFrame(GUIDED));
+    native.isConnected.mockReturnValue(false);
 
-    events.didDisconnect();
+    mapConfig.onStopNavigation();
 
     expect(onAction).not.toHaveBeenCalled();
   });
