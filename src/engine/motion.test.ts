@@ -27,6 +27,14 @@ describe('speed', () => {
     expect(startDrive().loseSignal(ageS).view.speedKmh).toBe(expectedKmh);
   });
 
+  test('is 0 when it is derived from the jitter of a parked car', () => {
+    const drive = new EngineDrive([0, 0], []).sendNextFix({ speedMps: null });
+
+    drive.sendNextFix({ ...getPosition([0.4, 0]), speedMps: null });
+
+    expect(drive.view.speedKmh).toBe(0);
+  });
+
   test('does not include samples from before a gap', () => {
     expect(startDrive().loseSignal(30).sendNextFix({ speedMps: 5 }).view.speedKmh).toBe(18);
   });

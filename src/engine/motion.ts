@@ -51,11 +51,17 @@ function getCourseDeg(previous: Motion | null, fix: LocationFix, speedMps: numbe
   return previous?.courseDeg == null ? fix.courseDeg : null;
 }
 
+/** The position of a parked car jitters, which must read as a speed of 0. */
+function deriveSpeedMps(displacementM: number, intervalMs: number): number {
+  const speedMps = (1000 * displacementM) / intervalMs;
+  return speedMps < MIN_MOVING_SPEED_MPS ? 0 : speedMps;
+}
+
 function acceptFix(previous: Motion | null, fix: LocationFix): Motion {
   const intervalMs = previous ? fix.timestampMs - previous.fix.timestampMs : Infinity;
   const displacementM = previous ? getDistanceM(previous.fix, fix) : 0;
   const isContinuous = intervalMs <= MAX_FIX_AGE_MS;
-  const sampleMps = fix.speedMps ?? (previous ? (1000 * displacementM) / intervalMs : null);
+  const sampleMps = fix.speedMps ?? (previous ? deriveSpeedMps(displacementM, intervalMs) : null);
   const earlierSamplesMps = previous && isContinuous ? previous.speedSamplesMps : [];
   const speedSamplesMps =
     sampleMps === null ? [] : [...earlierSamplesMps, sampleMps].slice(-SPEED_SAMPLE_COUNT);
