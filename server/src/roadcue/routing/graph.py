@@ -2,14 +2,16 @@
 
 import json
 import queue
-from collections.abc import Iterator
+import threading
+from collections.abc import Callable, Hashable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from functools import lru_cache
+from operator import attrgetter
 from pathlib import Path
 from typing import Any, NamedTuple
 
 import orjson
+from cachetools import LRUCache, cachedmethod
 from valhalla import Actor
 
 from roadcue.geo import Position, get_angle_difference_deg
@@ -20,7 +22,7 @@ MAX_CLOSED_DIRECTION_COUNT = 2_000
 MAX_ENDPOINT_DISTANCE_M = 2_000
 MAX_SNAP_DISTANCE_M = 30
 MAX_HEADING_DIFFERENCE_DEG = 45
-SNAP_CACHE_SIZE = 20_000
+SNAP_CACHE_SIZE = 50_000
 
 type ValhallaJson = dict[str, Any]
 
@@ -44,6 +46,9 @@ class RoadPoint:
     is_ramp: bool
 
 
+type RoadSelector = Callable[[list[RoadPoint]], list[RoadPoint]]
+
+
 class RoutingGraph:
     """A thread-safe pool of Valhalla actors, which share the memory-mapped archive."""
 
@@ -55,8 +60,8 @@ class RoutingGraph:
         self._idle_actors: queue.LifoQueue[Actor] = queue.LifoQueue()
         for _ in range(actor_count):
             self._idle_actors.put(create_actor(config, archive_path))
-        # Cameras and events recur in many routes, and the graph never changes.
-        self.get_cached_road_points = lru_cache(SNAP_CACHE_SIZE)(self.find_road_points)
+        self._snap_cache: LRUCache[Hashable, list[RoadPoint]] = LRUCache(SNAP_CACHE_SIZE)
+        self._snap_cache_lock = threading.Lock()
 
     def find_trips(self, request: ValhallaJson) -> list[ValhallaJson]:
         """Return the best trip and its alternatives, or raise `ValhallaError`."""
@@ -87,8 +92,15 @@ class RoutingGraph:
                 edge["edge"]["classification"]["link"],
             )
             for edge in self._locate_edges(location)
-            if is_heading_compatible(point.heading_deg, edge["heading"])
+            if point.heading_deg is None
+            or get_angle_difference_deg(point.heading_deg, edge["heading"])
+            <= MAX_HEADING_DIFFERENCE_DEG
         ]
+
+    # Cameras and events recur in many routes, and the graph never changes.
+    @cachedmethod(attrgetter("_snap_cache"), lock=attrgetter("_snap_cache_lock"))
+    def snap_point(self, point: DirectedPoint, select_roads: RoadSelector) -> list[RoadPoint]:
+        return select_roads(self.find_road_points(point))
 
     def _locate_edges(self, location: ValhallaJson) -> list[ValhallaJson]:
         request = {"costing": "auto", "locations": [location], "verbose": True}
@@ -103,10 +115,3 @@ class RoutingGraph:
             yield actor
         finally:
             self._idle_actors.put(actor)
-
-
-def is_heading_compatible(heading_deg: float | None, road_heading_deg: float) -> bool:
-    return (
-        heading_deg is None
-        or get_angle_difference_deg(heading_deg, road_heading_deg) <= MAX_HEADING_DIFFERENCE_DEG
-    )

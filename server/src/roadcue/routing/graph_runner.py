@@ -71,6 +71,8 @@ class GraphRunner:
             self._load_task.cancel()
             await asyncio.wait([self._load_task])
         self._executor.shutdown(cancel_futures=True)
+        # pyvalhalla prints a leak warning for each actor that is alive when Python exits.
+        self._graph = None
 
 
 def create_busy_error(message: str) -> ApiError:

@@ -1,6 +1,6 @@
 """Matching of cameras and events to the carriageway and direction that a route drives."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from typing import NamedTuple
 
 import numpy as np
@@ -10,10 +10,11 @@ from valhalla.midgard.utils import decode_polyline
 
 from roadcue.geo import METERS_PER_DEGREE
 from roadcue.routing.graph import (
+    MAX_HEADING_DIFFERENCE_DEG,
     MAX_SNAP_DISTANCE_M,
     DirectedPoint,
-    RoadPoint,
-    is_heading_compatible,
+    RoadSelector,
+    RoutingGraph,
 )
 from roadcue.routing.snapping import ON_ROAD_TOLERANCE_M
 
@@ -41,12 +42,13 @@ class RouteLine:
         self._vertices, scales = project_positions(positions)
         self._vectors = np.diff(self._vertices, axis=0)
         self._lengths_m = np.hypot(*self._vectors.T) * scales[:-1]
+        self._headings_deg = np.degrees(np.arctan2(*self._vectors.T))
         self._start_distances_m = np.cumsum(self._lengths_m) - self._lengths_m
         segments = shapely.linestrings(np.stack([self._vertices[:-1], self._vertices[1:]], axis=1))
         self._segment_tree = shapely.STRtree(np.asarray(segments))
 
     def locate_targets(
-        self, targets: Sequence[Target], snap_point: Callable[[DirectedPoint], list[RoadPoint]]
+        self, graph: RoutingGraph, targets: Sequence[Target], select_roads: RoadSelector
     ) -> dict[str, int]:
         """Map the id of each target on the route to its distance along it, in driving order."""
         passes = self._find_passes(targets, MAX_SNAP_DISTANCE_M)
@@ -58,7 +60,7 @@ class RouteLine:
         snapped_targets = [
             Target(target_id, DirectedPoint(road_point.lat, road_point.lon, point.heading_deg))
             for target_id, point in roadside_targets
-            for road_point in snap_point(point)
+            for road_point in graph.snap_point(point, select_roads)
         ]
         on_road_passes += self._find_passes(snapped_targets, ON_ROAD_TOLERANCE_M)
 
@@ -72,12 +74,22 @@ class RouteLine:
     def _find_passes(self, targets: Sequence[Target], max_distance_m: float) -> list[Pass]:
         if not targets:
             return []
-        points, scales = project_positions(np.array([target.point[:2] for target in targets]))
-        target_indexes, segment_indexes = self._segment_tree.query(
-            shapely.points(points), "dwithin", distance=max_distance_m / scales
+        # A heading of None becomes NaN, which fails the comparison that rules segments out.
+        rows = np.array([target.point for target in targets], dtype=np.float64)
+        points, scales = project_positions(rows)
+        radii = (max_distance_m / scales)[:, np.newaxis]
+        boxes = shapely.box(*(points - radii).T, *(points + radii).T)
+        target_indexes, segment_indexes = self._segment_tree.query(boxes)
+        turns_deg = (
+            self._headings_deg[segment_indexes] - rows[target_indexes, 2] + 180
+        ) % 360 - 180
+        is_excluded = (np.abs(turns_deg) > MAX_HEADING_DIFFERENCE_DEG) | (
+            self._lengths_m[segment_indexes] == 0
         )
-        has_length = self._lengths_m[segment_indexes] > 0
-        target_indexes, segment_indexes = target_indexes[has_length], segment_indexes[has_length]
+        target_indexes, segment_indexes = (
+            target_indexes[~is_excluded],
+            segment_indexes[~is_excluded],
+        )
 
         vectors = self._vectors[segment_indexes]
         offsets = points[target_indexes] - self._vertices[segment_indexes]
@@ -87,17 +99,11 @@ class RouteLine:
         route_distances_m = (
             self._start_distances_m[segment_indexes] + fractions * self._lengths_m[segment_indexes]
         )
-        headings_deg = np.degrees(np.arctan2(*vectors.T))
         return [
-            Pass(route_distance_m, lateral_distance_m, targets[index])
-            for index, route_distance_m, lateral_distance_m, heading_deg in zip(
-                target_indexes.tolist(),
-                route_distances_m.tolist(),
-                lateral_distances_m.tolist(),
-                headings_deg.tolist(),
-                strict=True,
+            Pass(
+                route_distances_m[index], lateral_distances_m[index], targets[target_indexes[index]]
             )
-            if is_heading_compatible(targets[index].point.heading_deg, heading_deg)
+            for index in np.flatnonzero(lateral_distances_m <= max_distance_m)
         ]
 
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from functools import partial
 
 from roadcue.database import SessionFactory
 from roadcue.maps.service import require_map_id
@@ -16,25 +15,27 @@ from roadcue.routing.queries import (
 )
 from roadcue.routing.route_line import RouteLine, Target
 from roadcue.routing.schemas import Route, RouteRequest
-from roadcue.routing.snapping import snap_camera, snap_event
+from roadcue.routing.snapping import select_camera_roads, select_closest_roads
 from roadcue.routing.steps import create_step
 from roadcue.routing.trips import search_trips
 
 SHORT_TRIP_SPAN_M = 3_000
+# Independent reads need no transaction, which would double the round trips.
+AUTOCOMMIT_OPTIONS = {"isolation_level": "AUTOCOMMIT"}
 
 
 async def plan_routes(
     session_factory: SessionFactory, runner: GraphRunner, route_request: RouteRequest, now: datetime
 ) -> list[Route]:
     """Plan routes, holding no database connection while waiting for a routing thread."""
-    async with session_factory() as session:
+    async with session_factory(execution_options=AUTOCOMMIT_OPTIONS) as session:
         map_id = await require_map_id(session)
         closures = await list_confirmed_closures(session, route_request, now)
     graph = await runner.get_graph(map_id)
     trips, lines = await runner.run_in_thread(search_lines, graph, route_request, closures)
 
     corridor = create_corridor(lines)
-    async with session_factory() as session:
+    async with session_factory(execution_options=AUTOCOMMIT_OPTIONS) as session:
         cameras = await list_camera_targets(session, corridor)
         events = await list_event_targets(session, corridor, now)
     return await runner.run_in_thread(
@@ -53,7 +54,7 @@ def search_lines(
     if closures and route_request.span_m < SHORT_TRIP_SPAN_M:
         trips, lines = search_lines(graph, route_request, closures=())
         targets = [Target("closure", closure) for closure in closures]
-        if not any(line.locate_targets(targets, partial(snap_event, graph)) for line in lines):
+        if not any(line.locate_targets(graph, targets, select_closest_roads) for line in lines):
             return trips, lines
     trips = search_trips(graph, route_request, closures)
     return trips, [RouteLine(trip["legs"][0]["shape"]) for trip in trips]
@@ -67,7 +68,7 @@ def create_route(
     cameras: Sequence[Target],
     events: Sequence[Target],
 ) -> Route:
-    camera_distances_by_id = line.locate_targets(cameras, partial(snap_camera, graph))
+    camera_distances_by_id = line.locate_targets(graph, cameras, select_camera_roads)
     return Route(
         origin=route_request.origin,
         destination=route_request.destination,
@@ -76,6 +77,6 @@ def create_route(
         duration_s=round(trip["summary"]["time"]),
         camera_ids=list(camera_distances_by_id),
         camera_distances_m=list(camera_distances_by_id.values()),
-        event_ids=list(line.locate_targets(events, partial(snap_event, graph))),
+        event_ids=list(line.locate_targets(graph, events, select_closest_roads)),
         steps=[create_step(maneuver) for maneuver in trip["legs"][0]["maneuvers"]],
     )

@@ -1,6 +1,6 @@
 """The rules that decide which of the nearby roads a camera or an event belongs to."""
 
-from roadcue.routing.graph import DirectedPoint, RoadPoint, RoutingGraph
+from roadcue.routing.graph import RoadPoint
 
 ON_ROAD_TOLERANCE_M = 0.5
 # Roads whose costs are within this ratio of the lowest cannot be told apart.
@@ -14,16 +14,11 @@ ROAD_CLASSES_BY_IMPORTANCE = (
 )
 
 
-def snap_event(graph: RoutingGraph, point: DirectedPoint) -> list[RoadPoint]:
-    return select_closest_roads(graph.get_cached_road_points(point))
-
-
-def snap_camera(graph: RoutingGraph, point: DirectedPoint) -> list[RoadPoint]:
+def select_camera_roads(road_points: list[RoadPoint]) -> list[RoadPoint]:
     """Return the closest roads, and a larger road if the camera stands at its side.
 
     A pole between a highway and its frontage road is closer to the latter but watches the former.
     """
-    road_points = graph.get_cached_road_points(point)
     closest_points = select_closest_roads(road_points)
     if all(item.distance_m <= ON_ROAD_TOLERANCE_M for item in closest_points):
         return closest_points

@@ -16,7 +16,7 @@ from roadcue.routing.graph import (
     ValhallaJson,
 )
 from roadcue.routing.schemas import RouteRequest
-from roadcue.routing.snapping import snap_event
+from roadcue.routing.snapping import select_closest_roads
 
 MAX_ALTERNATIVE_COUNT = 2
 LOCALE_BY_LANGUAGE = {"en": "en-US", "ru": "ru-RU"}
@@ -32,7 +32,9 @@ def search_trips(
     graph: RoutingGraph, route_request: RouteRequest, closures: Sequence[DirectedPoint]
 ) -> list[ValhallaJson]:
     """Return the best trips around `closures`, which are ordered by priority."""
-    closed_points = [point for closure in closures for point in snap_event(graph, closure)]
+    closed_points = [
+        point for closure in closures for point in graph.snap_point(closure, select_closest_roads)
+    ]
     request = {
         "locations": [locate_origin(graph, route_request), route_request.destination.model_dump()],
         "exclude_locations": [
@@ -47,10 +49,11 @@ def search_trips(
     try:
         return graph.find_trips(request)
     except ValhallaError as error:
-        if error.code not in NO_ROUTE_MESSAGE_BY_VALHALLA_CODE:
+        # pyvalhalla documents `code`, but leaves it out of its type stub.
+        message = NO_ROUTE_MESSAGE_BY_VALHALLA_CODE.get(error.code)  # type: ignore[attr-defined]
+        if message is None:
             raise
         validate_endpoints(graph, route_request)
-        message = NO_ROUTE_MESSAGE_BY_VALHALLA_CODE[error.code]
         raise ApiError(422, ErrorCode.NO_ROUTE, message) from error
 
 
