@@ -2,17 +2,19 @@
 
 import os
 import uuid
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import asyncpg
 from sqlalchemy import make_url, text
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from tests.support.servers import wait_until
 
 ADMIN_DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
 
 
-async def execute_statement(database_url, statement):
+async def execute_statement(database_url: str, statement: str) -> None:
     connection = await asyncpg.connect(database_url)
     try:
         await connection.execute(statement)
@@ -21,7 +23,7 @@ async def execute_statement(database_url, statement):
 
 
 @asynccontextmanager
-async def create_temporary_database():
+async def create_temporary_database() -> AsyncIterator[str]:
     name = f"roadcue_test_{uuid.uuid4().hex}"
     await execute_statement(ADMIN_DATABASE_URL, f"CREATE DATABASE {name}")
     try:
@@ -30,7 +32,7 @@ async def create_temporary_database():
         await execute_statement(ADMIN_DATABASE_URL, f"DROP DATABASE {name} WITH (FORCE)")
 
 
-async def delete_all_rows(database_url):
+async def delete_all_rows(database_url: str) -> None:
     await execute_statement(
         database_url,
         """
@@ -44,7 +46,7 @@ async def delete_all_rows(database_url):
     )
 
 
-async def wait_for_lock_waiter(session):
+async def wait_for_lock_waiter(session: AsyncSession) -> None:
     """Wait until another connection is blocked by a lock that `session` holds."""
     query = text("SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
     await wait_until(lambda: session.scalar(query), timeout_s=90)
