@@ -6,10 +6,16 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslations } from '../../hooks/useTranslations';
 import { formatDistance } from '../../i18n/formatters';
+import type { DriveState } from '../../stores/driveStore';
 import { ALERT_SYMBOLS, RADII } from '../../theme';
 import type { DriveAlert } from '../../types/alerts';
 import { NumericText, Text } from '../ui';
 import { DriveCard } from './DriveCard';
+
+/** Inside a section, its card already counts down to the average-speed camera at the end. */
+export function getVisibleAlerts({ alerts, section }: DriveState): readonly DriveAlert[] {
+  return section ? alerts.filter(({ type }) => type !== 'average_speed') : alerts;
+}
 
 interface AlertCardProps {
   isCompact: boolean;
@@ -18,8 +24,8 @@ interface AlertCardProps {
 /** Shows the nearest alert. */
 export function AlertCard({ isCompact }: AlertCardProps): ReactElement | null {
   const translations = useTranslations();
-  const alert = useAppStore('drive', ({ alerts }) => alerts[0]);
-  const otherAlertCount = useAppStore('drive', ({ alerts }) => alerts.length - 1);
+  const alert = useAppStore('drive', (drive) => getVisibleAlerts(drive)[0]);
+  const otherAlertCount = useAppStore('drive', (drive) => getVisibleAlerts(drive).length - 1);
   if (!alert) {
     return null;
   }

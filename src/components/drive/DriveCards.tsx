@@ -4,7 +4,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { StillThereCard } from '../events/StillThereCard';
 import { TurnBanner } from '../route/TurnBanner';
-import { AlertCard } from './AlertCard';
+import { AlertCard, getVisibleAlerts } from './AlertCard';
 import { SectionCard } from './SectionCard';
 import { StatusBanner } from './StatusBanner';
 
@@ -14,7 +14,7 @@ const TALL_SCREEN_MIN_HEIGHT = 700;
 export function DriveCards(): ReactElement {
   const { height } = useScreenSize();
   const isGuiding = useAppStore('navigation', ({ guidance }) => guidance !== null);
-  const hasAlert = useAppStore('drive', ({ alerts }) => alerts.length > 0);
+  const hasAlert = useAppStore('drive', (drive) => getVisibleAlerts(drive).length > 0);
   const hasSection = useAppStore('drive', ({ section }) => section !== null);
 
   const slotCount = (height >= TALL_SCREEN_MIN_HEIGHT ? 3 : 2) - Number(isGuiding);
@@ -23,7 +23,7 @@ export function DriveCards(): ReactElement {
   return (
     <>
       <TurnBanner />
-      <AlertCard isCompact={isGuiding} />
+      <AlertCard isCompact={isGuiding || hasSection} />
       {hasSectionSlot && <SectionCard />}
       {hasSpareSlot && <StillThereCard />}
       {hasSpareSlot && <StatusBanner />}

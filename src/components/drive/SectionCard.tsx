@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTranslations } from '../../hooks/useTranslations';
 import { formatDistance } from '../../i18n/formatters';
 import { Text } from '../ui';
 import { DriveCard } from './DriveCard';
 
+const NARROW_SCREEN_WIDTH = 360;
+
 export function SectionCard(): ReactElement | null {
   const translations = useTranslations();
+  const { width } = useScreenSize();
   const section = useAppStore('drive', (drive) => drive.section);
   if (!section) {
     return null;
@@ -16,7 +20,11 @@ export function SectionCard(): ReactElement | null {
   const texts = translations.drive.section;
   return (
     <DriveCard testID="section-card" type="average_speed" limitKmh={limitKmh} isCompact>
-      <Text size="subtitle" weight="bold" color={advisedKmh === null ? 'foreground' : 'danger'}>
+      <Text
+        size={width < NARROW_SCREEN_WIDTH ? 'body' : 'subtitle'}
+        weight="bold"
+        color={advisedKmh === null ? 'foreground' : 'danger'}
+      >
         {averageKmh === null ? texts.title : texts.formatAverage(Math.round(averageKmh))}
       </Text>
       {advisedKmh !== null && (

@@ -40,7 +40,10 @@ interface NextTurnProps {
 function NextTurn({ guidance }: NextTurnProps): ReactElement {
   const { colors } = useTheme();
   const translations = useTranslations();
-  const { nextStep, followingStep, distanceToNextStepM, destination } = guidance;
+  const { nextStep, distanceToNextStepM, destination } = guidance;
+  // A roundabout's own step already names its exit.
+  const followingStep =
+    guidance.followingStep?.maneuver === 'roundabout_exit' ? null : guidance.followingStep;
   const hasLanes = nextStep.lanes.length > 0;
   const roadName = nextStep.maneuver === 'arrive' ? destination.name : nextStep.street_name;
   const exitName =

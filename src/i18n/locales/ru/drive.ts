@@ -15,7 +15,7 @@ export const drive: typeof english = {
     title: 'Контроль средней скорости',
     formatAverage: (averageKmh) => `Средняя ${averageKmh} км/ч`,
     formatAdvice: (advisedKmh) => `Не быстрее ${advisedKmh} км/ч`,
-    formatRemainder: (distance) => `${distance} до конца участка`,
+    formatRemainder: (distance) => `Ещё ${distance}`,
   },
   banners: {
     locationDenied: {
