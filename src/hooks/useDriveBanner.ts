@@ -54,7 +54,10 @@ export function useDriveBanner(): DriveBanner | null {
       { kind: 'locationDenied', ...getPermissionFix('foregroundLocation') },
     ],
     [!permissions.isLocationPrecise, { kind: 'locationApproximate', ...settingsFix }],
-    [trackingStatus === 'interrupted', { kind: 'trackingInterrupted', ...resumeFix }],
+    [
+      trackingStatus === 'interrupted',
+      { kind: 'trackingInterrupted', ...resumeFix, action: 'retry' },
+    ],
     [trackingStatus === 'paused', { kind: 'trackingPaused', ...resumeFix }],
     [coverage === 'missing', { kind: 'camerasMissing', ...retryFix }],
     [

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslations } from '../../hooks/useTranslations';
 import { formatDistance } from '../../i18n/formatters';
@@ -24,6 +25,7 @@ interface AlertCardProps {
 /** Shows the nearest alert. */
 export function AlertCard({ isCompact }: AlertCardProps): ReactElement | null {
   const translations = useTranslations();
+  const { isNarrow } = useScreenSize();
   const alert = useAppStore('drive', (drive) => getVisibleAlerts(drive)[0]);
   const otherAlertCount = useAppStore('drive', (drive) => getVisibleAlerts(drive).length - 1);
   if (!alert) {
@@ -42,7 +44,11 @@ export function AlertCard({ isCompact }: AlertCardProps): ReactElement | null {
         value={formatDistance(alert.distanceM, translations)}
         size={isCompact ? 'title' : 'display'}
       />
-      <Text size={isCompact ? 'label' : 'body'} color="foregroundMuted" style={styles.typeName}>
+      <Text
+        size={isCompact || isNarrow ? 'label' : 'body'}
+        color="foregroundMuted"
+        style={styles.typeName}
+      >
         {otherAlertCount > 0
           ? `${typeName} · ${translations.drive.formatMoreAlerts(otherAlertCount)}`
           : typeName}

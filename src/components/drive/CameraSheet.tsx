@@ -51,7 +51,11 @@ export function CameraSheet(): ReactElement {
       </View>
       <Card variant="inset">
         <ListRow icon="compass-outline" title={texts.direction} value={direction} />
-        <ListRow icon="server-outline" title={texts.source} value={camera.source} />
+        <ListRow
+          icon="server-outline"
+          title={texts.source}
+          value={texts.sourceNames.get(camera.source) ?? camera.source}
+        />
         <ListRow
           icon="calendar-outline"
           title={texts.updated}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslations } from '../../hooks/useTranslations';
 import type { MapInsets } from '../../platform/mapView';
@@ -15,12 +16,13 @@ interface MapFailureNoticeProps {
 /** Covers a map that failed to load. The speedometer and the alerts stay on top of it. */
 export function MapFailureNotice({ insets, onRetry }: MapFailureNoticeProps): ReactElement {
   const { colors } = useTheme();
+  const { isShort } = useScreenSize();
   const { common, drive } = useTranslations();
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
       <View style={[styles.content, insets]}>
         <View style={styles.topSpacer} />
-        <Icon name="map-outline" size={40} color="brandText" />
+        {!isShort && <Icon name="map-outline" size={40} color="brandText" />}
         <Text role="heading" size="subtitle" weight="bold" isCentered>
           {drive.mapFailed.title}
         </Text>
@@ -28,14 +30,19 @@ export function MapFailureNotice({ insets, onRetry }: MapFailureNoticeProps): Re
           {drive.mapFailed.message}
         </Text>
         <Button label={common.retry} variant="secondary" size="medium" onPress={onRetry} />
-        <View style={styles.bottomSpacer} />
+        {!isShort && <View style={styles.bottomSpacer} />}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { position: 'absolute', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 72 },
+  content: {
+    position: 'absolute',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xxl,
+  },
   topSpacer: { flex: 3 },
   bottomSpacer: { flex: 1 },
 });

@@ -7,11 +7,9 @@ import { formatDistance } from '../../i18n/formatters';
 import { Text } from '../ui';
 import { DriveCard } from './DriveCard';
 
-const NARROW_SCREEN_WIDTH = 360;
-
 export function SectionCard(): ReactElement | null {
   const translations = useTranslations();
-  const { width } = useScreenSize();
+  const { isNarrow } = useScreenSize();
   const section = useAppStore('drive', (drive) => drive.section);
   if (!section) {
     return null;
@@ -21,7 +19,7 @@ export function SectionCard(): ReactElement | null {
   return (
     <DriveCard testID="section-card" type="average_speed" limitKmh={limitKmh} isCompact>
       <Text
-        size={width < NARROW_SCREEN_WIDTH ? 'body' : 'subtitle'}
+        size={isNarrow ? 'body' : 'subtitle'}
         weight="bold"
         color={advisedKmh === null ? 'foreground' : 'danger'}
       >

@@ -55,7 +55,7 @@ export function OnboardingArtwork({ permission, size }: OnboardingArtworkProps):
         ))}
       </View>
       {permission === 'notifications' && (
-        <Card variant="floating" style={[styles.notification, { top: size * 0.04 }]}>
+        <Card variant="floating" style={[styles.notification, { bottom: size * 0.7 }]}>
           <AlertBadge type="fixed" size={40} />
           <View style={styles.notificationTexts}>
             <Text allowFontScaling={false} weight="bold">

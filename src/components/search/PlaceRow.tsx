@@ -37,6 +37,7 @@ export function PlaceRow({
     <ListRow
       title={title}
       subtitle={subtitle}
+      maxLineCount={2}
       value={distance}
       leading={
         <View style={[styles.disc, { backgroundColor: colors.brandTint }]}>

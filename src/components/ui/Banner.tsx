@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { SPACING } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -25,32 +26,33 @@ export function Banner({
   isFloating = false,
   action,
 }: BannerProps): ReactElement {
+  const { isNarrow } = useScreenSize();
+  // Beside a button, a narrow screen leaves too little width for the message.
+  const isMessageBelow = isNarrow && action !== undefined;
+  const messageText = (
+    <Text size="caption" color="foregroundMuted">
+      {message}
+    </Text>
+  );
   return (
     <Card role="status" variant={isFloating ? 'floating' : 'outlined'} style={styles.banner}>
-      <View style={styles.content}>
+      <View style={styles.row}>
         <Icon name={icon} color={variant} />
         <View style={styles.texts}>
           <Text size="label" weight="bold">
             {title}
           </Text>
-          <Text size="caption" color="foregroundMuted">
-            {message}
-          </Text>
+          {!isMessageBelow && messageText}
         </View>
+        {action && <Button {...action} variant="secondary" size="medium" />}
       </View>
-      {action && <Button {...action} variant="secondary" size="medium" />}
+      {isMessageBelow && messageText}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.sm,
-    paddingLeft: SPACING.sm + SPACING.xs,
-  },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  banner: { gap: SPACING.xs, padding: SPACING.sm, paddingLeft: SPACING.sm + SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1 },
 });

@@ -71,7 +71,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  medium: { minHeight: TOUCH_TARGETS.standard, borderRadius: RADII.md },
+  medium: {
+    minHeight: TOUCH_TARGETS.standard,
+    paddingHorizontal: SPACING.sm + SPACING.xs,
+    borderRadius: RADII.md,
+  },
   large: { minHeight: 56, borderRadius: RADII.lg },
   label: { flexShrink: 1 },
 });

@@ -12,6 +12,8 @@ export interface ListRowProps {
   icon?: IconName;
   /** Replaces `icon`, for a badge or an avatar. */
   leading?: ReactNode;
+  /** Truncates the title and the subtitle, for text of unbounded length. */
+  maxLineCount?: number;
   value?: string;
   /** Replaces the chevron that a pressable row has. */
   trailing?: ReactNode;
@@ -24,6 +26,7 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  maxLineCount,
   value,
   variant = 'standard',
   onPress,
@@ -35,9 +38,11 @@ export function ListRow({
       {leading ??
         (icon && <Icon name={icon} size={20} color={isDanger ? 'danger' : 'brandText'} />)}
       <View style={styles.texts}>
-        <Text color={isDanger ? 'danger' : 'foreground'}>{title}</Text>
+        <Text color={isDanger ? 'danger' : 'foreground'} numberOfLines={maxLineCount}>
+          {title}
+        </Text>
         {!!subtitle && (
-          <Text size="label" color="foregroundMuted">
+          <Text size="label" color="foregroundMuted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}

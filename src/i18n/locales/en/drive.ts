@@ -55,6 +55,10 @@ export const drive = {
   camera: {
     direction: 'Watches',
     source: 'Source',
+    sourceNames: new Map([
+      ['osm', 'OpenStreetMap'],
+      ['drivers', 'A driver’s report'],
+    ]),
     updated: 'Updated',
     unknownLimit: 'Limit unknown',
     anyDirection: 'All directions',

@@ -53,12 +53,16 @@ export const drive: typeof english = {
     allow: 'Разрешить',
     settings: 'Настройки',
     resume: 'Включить',
-    retry: 'Обновить',
+    retry: 'Повторить',
   },
   mapFailed: { title: 'Карта не загрузилась', message: 'Спидометр и предупреждения работают.' },
   camera: {
     direction: 'Поток',
     source: 'Источник',
+    sourceNames: new Map([
+      ['osm', 'OpenStreetMap'],
+      ['drivers', 'Отметка водителя'],
+    ]),
     updated: 'Обновлено',
     unknownLimit: 'Ограничение неизвестно',
     anyDirection: 'Во все стороны',
