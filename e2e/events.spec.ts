@@ -1,4 +1,5 @@
 import { movePosition } from '../src/engine/geometry/spherical';
+import { HOUR_MS } from '../test/community/fixtures';
 import { checkAccessibility } from './support/accessibility';
 import {
   addEventAhead,
@@ -9,8 +10,6 @@ import {
   reportFromSheet,
 } from './support/events';
 import { expect, test } from './support/fixtures';
-
-const HOUR_MS = 3_600_000;
 
 test('acceptance 4: a police check reaches another driver’s map and lasts 2 hours', async ({
   openDriver,
