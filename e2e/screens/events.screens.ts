@@ -1,10 +1,12 @@
+import type { Locator } from '@playwright/test';
+
 import type { DevServerClient } from '../../dev/simulator/DevServerClient';
 import { SAMPLE_REPORTS } from '../../dev/simulator/sampleEvents';
 import { movePosition } from '../../src/engine/geometry/spherical';
 import { ALL_PERMISSIONS } from '../support/Driver';
 import { addEvent, addEventAhead, getButton, getMarker } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, waitUntilDrawn } from '../support/screenshots';
 
 const LONG_COMMENT =
   'Две полосы из трёх перекрыты сразу за мостом, объезд по дублёру. Two of three lanes are closed just after the bridge, use the side road 🚧';
@@ -17,6 +19,11 @@ async function addReactions(server: DevServerClient, eventId: string) {
       body: { request_id: crypto.randomUUID(), emoji },
     });
   }
+}
+
+async function clickUnlessVisible(button: Locator, result: Locator) {
+  await waitUntilDrawn(button.page());
+  if (!(await result.isVisible())) await button.click();
 }
 
 test('events-list', async ({ openDriver, server }) => {
@@ -78,11 +85,17 @@ test('event-detail', async ({ openDriver, server }) => {
   await page.getByRole('button', { name: texts.events.detail.stillThere }).click();
   await captureScreen(driver, 'event-detail', { hasLandscape: true });
 
-  await getButton(driver, texts.events.detail.moreActions).click();
-  await captureScreen(driver, 'event-detail-menu');
-
-  await getButton(driver, texts.events.detail.hideDriver).click();
-  await captureScreen(driver, 'event-detail-hide-driver');
+  // A resize may remount the sheet's content, which closes its menu and dialog.
+  const hideButton = getButton(driver, texts.events.detail.hideDriver);
+  const openMenu = () =>
+    clickUnlessVisible(getButton(driver, texts.events.detail.moreActions), hideButton);
+  await captureScreen(driver, 'event-detail-menu', { restoreState: openMenu });
+  await captureScreen(driver, 'event-detail-hide-driver', {
+    restoreState: async () => {
+      await openMenu();
+      await clickUnlessVisible(hideButton, page.getByText(texts.events.detail.hideDriverBody));
+    },
+  });
 });
 
 test('event-detail-states', async ({ openDriver, server }) => {

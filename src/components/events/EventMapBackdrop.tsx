@@ -3,14 +3,18 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslations } from '../../hooks/useTranslations';
 import type { NearbyEvent } from '../../stores/eventStore';
+import { MAX_CONTENT_WIDTH } from '../../theme';
 import { createEventMarker } from '../../utils/mapMarkers';
 import { getPointViewpoint } from '../../utils/mapViewpoints';
 
 const STREET_ZOOM = 16;
+/** The map keeps this much to center in when the sheet covers nearly the whole screen. */
+const MIN_MAP_HEIGHT = 80;
 const NO_ROUTES = [] as const;
 
 interface EventMapBackdropProps {
@@ -23,14 +27,18 @@ export function EventMapBackdrop({ event, sheetHeight }: EventMapBackdropProps):
   const { MapView } = useServices().platform;
   const { colors, colorScheme } = useTheme();
   const translations = useTranslations();
-  const { top, left, right } = useSafeAreaInsets();
+  const safeArea = useSafeAreaInsets();
+  const { width, height, isLandscape } = useScreenSize();
   const { lat, lon } = event;
   const view = useMemo(
     () => ({
       viewpoint: getPointViewpoint({ lat, lon }, STREET_ZOOM),
-      insets: { top, left, right, bottom: sheetHeight },
+      // In landscape the sheet is as tall as the screen, and the event is shown to its left.
+      insets: isLandscape
+        ? { ...safeArea, right: (width + MAX_CONTENT_WIDTH) / 2 }
+        : { ...safeArea, bottom: Math.min(sheetHeight, height - MIN_MAP_HEIGHT) },
     }),
-    [lat, lon, top, left, right, sheetHeight],
+    [lat, lon, safeArea, width, height, isLandscape, sheetHeight],
   );
 
   return (

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useEventDetail } from '../../hooks/useEventDetail';
-import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTranslations } from '../../hooks/useTranslations';
 import { SPACING } from '../../theme';
 import { goBack } from '../../utils/goBack';
@@ -10,13 +9,9 @@ import { EmptyState, LoadingRows, Sheet } from '../ui';
 import { EventDetail } from './EventDetail';
 import { EventMapBackdrop } from './EventMapBackdrop';
 
-/** In landscape the sheet covers most of the screen, and the map keeps this much to center in. */
-const MIN_MAP_HEIGHT = 120;
-
 export function EventSheet(): ReactElement {
   const { id, backdrop } = useLocalSearchParams<{ id: string; backdrop?: string }>();
   const { common, events } = useTranslations();
-  const { height } = useScreenSize();
   const detail = useEventDetail(id);
   const [contentHeight, setContentHeight] = useState(0);
   const isReady = detail.status === 'ready';
@@ -24,10 +19,7 @@ export function EventSheet(): ReactElement {
   return (
     <>
       {isReady && backdrop === 'map' && (
-        <EventMapBackdrop
-          event={detail.event}
-          sheetHeight={Math.min(contentHeight + SPACING.xl, height - MIN_MAP_HEIGHT)}
-        />
+        <EventMapBackdrop event={detail.event} sheetHeight={contentHeight + SPACING.xl} />
       )}
       <Sheet
         accessibilityLabel={isReady ? common.alertTypes[detail.event.type] : events.list.title}

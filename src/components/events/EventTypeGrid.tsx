@@ -12,6 +12,7 @@ import { AlertBadge, Text, Touchable } from '../ui';
 
 /** A cell of this width fits the longest word of a label at a font scale of 1. */
 const MIN_CELL_WIDTH = 80;
+const BORDER_WIDTH = 2;
 const PORTRAIT_COLUMN_COUNT = 4;
 
 interface EventTypeGridProps {
@@ -49,9 +50,9 @@ export function EventTypeGrid({ value, onChange }: EventTypeGridProps): ReactEle
           <AlertBadge type={type} size={TOUCH_TARGETS.driving} />
           <Text
             size="caption"
-            weight="bold"
             isCentered
             maxFontSizeMultiplier={Math.max(1, cellWidth / MIN_CELL_WIDTH)}
+            style={styles.label}
           >
             {common.alertTypes[type]}
           </Text>
@@ -68,7 +69,9 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.lg,
-    borderWidth: 2,
+    borderWidth: BORDER_WIDTH,
     borderColor: 'transparent',
   },
+  // The longest Russian word needs the whole cell, or it breaks in the middle.
+  label: { alignSelf: 'stretch', marginHorizontal: -BORDER_WIDTH },
 });
