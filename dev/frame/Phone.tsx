@@ -37,8 +37,8 @@ export function Phone({ services }: { services: Services }): ReactNode {
         <main className="phone-app" inert={isInBackground}>
           <Root services={services} insets={insets} />
         </main>
-        {isInBackground && <LockScreen />}
         <ServicesContext value={services}>
+          {isInBackground && <LockScreen />}
           <SystemBars insets={insets} />
         </ServicesContext>
         <PermissionPrompt />

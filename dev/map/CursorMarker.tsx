@@ -6,6 +6,7 @@ import type { MapCursor } from '../../src/platform/mapView';
 import { MAP_CURSOR_SIZE } from '../../src/theme/imageMetrics';
 import { MAP_CURSOR_IMAGES } from '../../src/theme/images';
 import { setMarkerImage } from './markerElement';
+import { isMotionReduced } from './reducedMotion';
 
 /** One fix interval, so that the cursor arrives when the next fix does. */
 const GLIDE_DURATION_MS = 1000;
@@ -47,14 +48,13 @@ export function CursorMarker({ map, cursor }: CursorMarkerProps): null {
 
 /** Animates `marker` to `target` and returns a function that stops it where it is. */
 function glideMarker(marker: Marker, target: Omit<MapCursor, 'cursorId'>): () => void {
-  const isMotionReduced = matchMedia('(prefers-reduced-motion: reduce)').matches;
   const start = { ...marker.getLngLat(), courseDeg: marker.getRotation() };
   const startTimeMs = performance.now();
   let frameId = 0;
 
   function drawFrame(): void {
     const elapsedMs = performance.now() - startTimeMs;
-    const progress = isMotionReduced ? 1 : Math.min(1, elapsedMs / GLIDE_DURATION_MS);
+    const progress = isMotionReduced() ? 1 : Math.min(1, elapsedMs / GLIDE_DURATION_MS);
     marker.setRotation(
       start.courseDeg + subtractAngles(target.courseDeg, start.courseDeg) * progress,
     );

@@ -14,6 +14,9 @@ import { listenToGestures } from './mapGestures';
 import { MAP_PALETTES } from './mapPalettes';
 import { createMapStyle } from './mapStyle';
 import { PressableMarker } from './PressableMarker';
+import { isMotionReduced } from './reducedMotion';
+
+const MAX_COUNTRY_ZOOM = 7;
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
@@ -34,6 +37,7 @@ function MapLibreView(props: MapViewProps): ReactNode {
   const { top, right, bottom, left } = insets;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);
+  const [hasCountries, setHasCountries] = useState(false);
   const getProps = useEffectEvent(() => props);
   const language = use(LanguageContext);
 
@@ -42,14 +46,15 @@ function MapLibreView(props: MapViewProps): ReactNode {
       return;
     }
     const newMap = createMap(containerRef.current, () => getProps());
+    newMap.on('moveend', () => setHasCountries(newMap.getZoom() < MAX_COUNTRY_ZOOM));
     setMap(newMap);
     return () => newMap.remove();
   }, []);
 
   useEffect(() => {
     const { apiUrl } = simulatorStore.getState();
-    map?.setStyle(createMapStyle({ apiUrl, colorScheme, language, routes }));
-  }, [map, colorScheme, language, routes]);
+    map?.setStyle(createMapStyle({ apiUrl, colorScheme, hasCountries, language, routes }));
+  }, [map, colorScheme, hasCountries, language, routes]);
 
   useEffect(() => {
     if (!map || !viewpoint) {
@@ -76,7 +81,12 @@ function MapLibreView(props: MapViewProps): ReactNode {
 }
 
 function createMap(container: HTMLElement, getProps: () => MapViewProps): MapLibreMap {
-  const map = new MapLibreMap({ container, attributionControl: false, maxPitch: 70 });
+  const map = new MapLibreMap({
+    container,
+    attributionControl: false,
+    maxPitch: 70,
+    ...(isMotionReduced() && { fadeDuration: 0 }),
+  });
   map.on('load', () => getProps().onLoad?.());
   map.on('moveend', () => getProps().onViewportChange?.(getViewport(map)));
   // Screenshots wait for this attribute to clear.

@@ -6,6 +6,7 @@ const dark = {
   water: '#12284a',
   building: '#171a2b',
   railway: '#2a2e48',
+  border: '#3c4370',
   roadCasing: '#0d0f1b',
   roads: {
     service_road: '#1e2237',
@@ -26,6 +27,7 @@ const light: MapPalette = {
   water: '#b4d8f5',
   building: '#dcdfec',
   railway: '#c3c7d8',
+  border: '#a3a9ba',
   roadCasing: '#d8dbe8',
   roads: {
     service_road: '#f9fafd',

@@ -103,8 +103,33 @@ function createRouteLayers(colorScheme: ColorScheme): LayerSpecification[] {
   ];
 }
 
+function getLabelText(language: Language): ExpressionSpecification {
+  return ['coalesce', ['get', `name_${language}`], ['get', 'name']];
+}
+
+function createCountryLayers(palette: MapPalette, language: Language): LayerSpecification[] {
+  const source = 'countries';
+  return [
+    { id: 'sea', type: 'background', paint: { 'background-color': palette.water } },
+    { id: 'countries', type: 'fill', source, paint: { 'fill-color': palette.building } },
+    { id: 'borders', type: 'line', source, paint: { 'line-color': palette.border } },
+    {
+      id: 'country-labels',
+      type: 'symbol',
+      source,
+      filter: ['==', ['geometry-type'], 'Point'],
+      layout: {
+        'text-field': getLabelText(language),
+        'text-font': LABEL_FONTS,
+        'text-size': 12,
+        'text-padding': 16,
+      },
+      paint: { 'text-color': palette.label },
+    },
+  ];
+}
+
 function createLabelLayers(palette: MapPalette, language: Language): LayerSpecification[] {
-  const name: ExpressionSpecification = ['coalesce', ['get', `name_${language}`], ['get', 'name']];
   const createLayer = (
     id: string,
     kinds: string[],
@@ -115,7 +140,12 @@ function createLabelLayers(palette: MapPalette, language: Language): LayerSpecif
     id,
     type: 'symbol',
     filter: matchKind(...kinds),
-    layout: { 'text-field': name, 'text-font': LABEL_FONTS, 'text-size': 12, ...layout },
+    layout: {
+      'text-field': getLabelText(language),
+      'text-font': LABEL_FONTS,
+      'text-size': 12,
+      ...layout,
+    },
     paint: { 'text-color': color, 'text-halo-color': palette.land, 'text-halo-width': 1.5 },
   });
   const lineLayout = {
@@ -157,12 +187,14 @@ function createRouteSource(routes: readonly MapRoute[]): GeoJSONSourceSpecificat
 interface MapStyleOptions {
   apiUrl: string;
   colorScheme: ColorScheme;
+  /** Whether to draw the world's countries, which takes a large download. */
+  hasCountries: boolean;
   language: Language;
   routes: readonly MapRoute[];
 }
 
 export function createMapStyle(options: MapStyleOptions): StyleSpecification {
-  const { apiUrl, colorScheme, language, routes } = options;
+  const { apiUrl, colorScheme, hasCountries, language, routes } = options;
   const palette = MAP_PALETTES[colorScheme];
   return {
     version: 8,
@@ -170,9 +202,11 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
     sources: {
       basemap: { type: 'vector', tiles: [`${apiUrl}/dev/tiles/{z}/{x}/{y}`], maxzoom: 14 },
       routes: createRouteSource(routes),
+      ...(hasCountries && { countries: { type: 'geojson', data: `${apiUrl}/dev/countries` } }),
     },
     layers: [
       { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
+      ...(hasCountries ? createCountryLayers(palette, language) : []),
       createAreaLayer('greenery', palette.greenery),
       createLineLayer('waterway', 'waterway', palette.water, scaleWidth(6)),
       createAreaLayer('water', palette.water),

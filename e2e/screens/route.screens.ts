@@ -8,7 +8,7 @@ test('preview', async ({ openDriver, server }) => {
   const driver = await openDriver();
   const { page, texts } = driver;
   await driver.waitForCameras();
-  await selectDestination(driver, 'Alderford Zoo');
+  await selectDestination(driver, 'Alderford University');
   await expect(page.getByRole('radio').first()).toBeVisible();
   await captureScreen(driver, 'preview', WITH_LANDSCAPE);
 
@@ -17,7 +17,7 @@ test('preview', async ({ openDriver, server }) => {
     ...(await driver.getPoseAhead(60)),
   });
   await driver.openApp();
-  await selectDestination(driver, 'Alderford Zoo');
+  await selectDestination(driver, 'Alderford University');
   await expect(page.getByText(texts.route.preview.closure.title)).toBeVisible();
   await captureScreen(driver, 'preview-closure', WITH_LANDSCAPE);
 });
@@ -25,7 +25,7 @@ test('preview', async ({ openDriver, server }) => {
 test('preview-unavailable', async ({ openDriver }) => {
   const driver = await openDriver();
   await driver.waitForCameras();
-  await selectDestination(driver, 'Alderford Zoo');
+  await selectDestination(driver, 'Alderford University');
   await expect(driver.page.getByRole('radio').first()).toBeVisible();
   await driver.driveFor(1);
   const destination = await driver.page.evaluate(

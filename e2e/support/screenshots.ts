@@ -7,6 +7,8 @@ import type { Driver } from './Driver';
 
 export const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
+export const HIDDEN_CONTROLS_STYLE = '.controls { visibility: hidden }';
+
 const VIEWPORTS = {
   '390': { width: 390, height: 844 },
   '320': { width: 320, height: 568 },
@@ -38,7 +40,7 @@ export async function captureScreen(driver: Driver, name: string, options: Captu
       await waitUntilDrawn(page);
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, name, `${sizeName}-${language}-${themeMode}.png`),
-        style: '.controls { visibility: hidden }',
+        style: HIDDEN_CONTROLS_STYLE,
       });
       if (sizeName === '390') {
         await checkAccessibility(page, `${name} (${language}, ${themeMode})`);

@@ -9,6 +9,7 @@ from roadcue.events.models import Event
 from roadcue.events.moderation import remove_event
 from roadcue.events.queries import is_active_at
 from roadcue.geo import Position
+from roadcue_dev.basemap.countries import build_country_geojson
 from roadcue_dev.basemap.queries import find_main_road_positions, render_tile
 from roadcue_dev.mail_sink import Mail, MailSink
 
@@ -33,6 +34,11 @@ async def get_loaded_map(request: Request, session: RequestSession) -> LoadedMap
 async def get_tile(zoom: int, x: int, y: int, session: RequestSession) -> Response:
     tile = await render_tile(session, zoom, x, y)
     return Response(tile, media_type="application/vnd.mapbox-vector-tile")
+
+
+@router.get("/countries")
+def get_countries() -> Response:
+    return Response(build_country_geojson(), media_type="application/geo+json")
 
 
 @router.get("/mails")
