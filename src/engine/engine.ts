@@ -11,10 +11,10 @@ import { selectNearbySets } from './alerts/targets';
 import {
   estimateLocalization,
   ESTIMATION_DELAY_MS,
+  getUncountedDistanceM,
   MAX_ESTIMATION_MS,
   type Localization,
 } from './estimation';
-import { getDistanceM } from './geometry/spherical';
 import { createMemory, restoreAlerts, type EngineMemory } from './memory';
 import {
   getMeasuredCarState,
@@ -103,18 +103,28 @@ function advanceCar(
   return { state: { ...state, car, alerts, section, sectionEntry }, effects };
 }
 
-function applyFix(state: EngineState, fix: LocationFix, context: EngineContext): EngineUpdate {
-  const motion = updateMotion(state.motion, fix);
-  if (motion === state.motion || motion.fix !== fix) {
-    return { state: { ...state, motion }, effects: [] };
+/** Ends the alerts and the section once the last fix is too old to estimate a position from. */
+function expireTracking(state: EngineState, timeMs: number): EngineState {
+  if (!state.measured || timeMs - state.measured.car.timeMs <= MAX_ESTIMATION_MS) return state;
+  return { ...state, alerts: clearAlerts(state.alerts, () => true), section: null };
+}
+
+function applyFix(
+  previous: EngineState,
+  fix: LocationFix,
+  nowMs: number,
+  context: EngineContext,
+): EngineUpdate {
+  const motion = updateMotion(previous.motion, fix, nowMs);
+  if (motion === previous.motion || motion.fix !== fix) {
+    return { state: { ...previous, motion }, effects: [] };
   }
+  // A suspended app gets no ticks, so the gap before this fix may not have been handled.
+  const state = expireTracking(previous, fix.timestampMs);
   const car = getMeasuredCarState(motion);
   const previousRoads = state.measured?.roads ?? INITIAL_ROAD_TRACKING;
   const roads = updateRoadTracking(previousRoads, car, context.route, context.targetSets);
-  // Estimates have already counted part of the distance since the previous fix.
-  const drivenM = state.car?.isEstimated
-    ? Math.min(car.drivenM, getDistanceM(state.car.position, car.position))
-    : car.drivenM;
+  const drivenM = state.car?.isEstimated ? getUncountedDistanceM(state.car, car) : car.drivenM;
   const update = advanceCar(state, { ...car, drivenM }, roads, context);
   const measured = { car, roads, section: update.state.section };
   const view = {
@@ -131,10 +141,7 @@ function applySignalLoss(state: EngineState, nowMs: number, context: EngineConte
   if (!measured || !car || nowMs <= car.timeMs) return { state, effects: [] };
   const gapMs = nowMs - measured.car.timeMs;
   if (gapMs < ESTIMATION_DELAY_MS) return { state, effects: [] };
-  if (gapMs > MAX_ESTIMATION_MS) {
-    const alerts = clearAlerts(state.alerts, () => true);
-    return { state: { ...state, alerts, section: null }, effects: [] };
-  }
+  if (gapMs > MAX_ESTIMATION_MS) return { state: expireTracking(state, nowMs), effects: [] };
 
   const estimate = estimateLocalization(measured, car.timeMs, nowMs);
   const update = advanceCar(state, estimate.car, estimate.roads, context);
@@ -147,7 +154,7 @@ function applySignalLoss(state: EngineState, nowMs: number, context: EngineConte
 function applyInput(state: EngineState, input: EngineInput, context: EngineContext): EngineUpdate {
   if (input.type === 'tick') return applySignalLoss(state, input.nowMs, context);
   const { fix, nowMs } = input;
-  if ((fix.accuracyM ?? 0) <= MAX_POSITION_ACCURACY_M) return applyFix(state, fix, context);
+  if ((fix.accuracyM ?? 0) <= MAX_POSITION_ACCURACY_M) return applyFix(state, fix, nowMs, context);
 
   const update = applySignalLoss(state, nowMs, context);
   const hasBetterPosition = nowMs - (state.car?.timeMs ?? -Infinity) <= MAX_FIX_AGE_MS;

@@ -1,5 +1,10 @@
 import { getPointAt } from './geometry/polyline';
-import { movePosition } from './geometry/spherical';
+import {
+  getAngleDifferenceDeg,
+  getBearingDeg,
+  getDistanceM,
+  movePosition,
+} from './geometry/spherical';
 import type { CarState } from './motion';
 import { extrapolateRoadTracking, type RoadTracking } from './roads/roadTracking';
 import type { SectionTracking } from './sections';
@@ -45,4 +50,14 @@ export function estimateLocalization(
     roads: extrapolated.tracking,
     isOnRoad: point !== null,
   };
+}
+
+/** Returns the part of `measured.drivenM` that the estimates up to `estimated` have not counted. */
+export function getUncountedDistanceM(estimated: CarState, measured: CarState): number {
+  const bearingDeg = getBearingDeg(estimated.position, measured.position);
+  const isBehindEstimate =
+    getAngleDifferenceDeg(bearingDeg, estimated.courseDeg ?? bearingDeg) > 90;
+  return isBehindEstimate
+    ? 0
+    : Math.min(measured.drivenM, getDistanceM(estimated.position, measured.position));
 }

@@ -76,15 +76,33 @@ describe('bad fixes', () => {
     expect(drive.view.position).toEqual(getPosition([0, 60]));
   });
 
-  test('alerts continue after the clock is set back by an hour', () => {
+  test.each([50, 3600])('alerts continue after the clock is set back by %d s', (changeS) => {
     const drive = new EngineDrive([0, -1200], [createUnmappedSet([[0, 0]])]).driveTo(
       [0, -1000],
       72,
     );
 
-    drive.timeMs -= 3_600_000;
+    drive.timeMs -= 1000 * changeS;
 
     expect(drive.driveTo([0, -500], 72).alerts).toHaveLength(1);
+  });
+
+  test('one fix with a future timestamp does not suppress the fixes after it', () => {
+    const drive = startDrive();
+
+    drive.sendNextFix({ timestampMs: drive.timeMs + 45_000 }).driveTo([0, 200], 72);
+
+    expect(drive.view.position).toEqual(getPosition([0, 200]));
+  });
+
+  test('fixes that are delivered again are ignored', () => {
+    const drive = startDrive();
+
+    for (const timeS of [1, 2, 3]) {
+      drive.sendFix({ ...getPosition([0, 20 * timeS]), timestampMs: 1000 * timeS });
+    }
+
+    expect(drive.view.position).toEqual(getPosition([0, 100]));
   });
 
   test('a cell-tower fix positions the map when there is nothing better', () => {

@@ -9,8 +9,6 @@ const SPEED_SAMPLE_COUNT = 3;
 const MIN_FIX_INTERVAL_MS = 200;
 const MAX_PLAUSIBLE_SPEED_MPS = 100;
 const JUMP_MARGIN_M = 100;
-/** A timestamp further in the past than this is a clock change, not a late delivery. */
-const MIN_CLOCK_CHANGE_MS = 60_000;
 /** This many mutually consistent outliers mean that the accepted fix was the wrong one. */
 const RESYNC_FIX_COUNT = 3;
 const MIN_MOVING_SPEED_MPS = 0.5;
@@ -82,11 +80,13 @@ function acceptFix(previous: Motion | null, fix: LocationFix): Motion {
 }
 
 /** Filters one fix. The result's `fix` is the given object only if that fix was accepted. */
-export function updateMotion(motion: Motion | null, fix: LocationFix): Motion {
+export function updateMotion(motion: Motion | null, fix: LocationFix, nowMs: number): Motion {
   if (!motion) return acceptFix(null, fix);
 
   const intervalMs = fix.timestampMs - motion.fix.timestampMs;
-  if (intervalMs < MIN_FIX_INTERVAL_MS && intervalMs > -MIN_CLOCK_CHANGE_MS) return motion;
+  // An accepted fix that lies in the future has a wrong timestamp, or the clock has been set back.
+  const isTimestampTrusted = motion.fix.timestampMs - nowMs <= MAX_FIX_AGE_MS;
+  if (intervalMs < MIN_FIX_INTERVAL_MS && isTimestampTrusted) return motion;
   if (isPlausibleSuccessor(motion.fix, fix)) return acceptFix(motion, fix);
 
   const lastOutlier = motion.outliers.at(-1);

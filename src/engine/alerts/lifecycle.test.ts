@@ -108,6 +108,20 @@ describe('re-arming', () => {
     expect(drive.alerts).toHaveLength(2);
   });
 
+  test('a car that was parked before the camera without ticks is alerted on its next trip', () => {
+    const drive = startNorthbound().driveTo([0, -400], 72).sendNextFix();
+
+    drive.timeMs += 8 * 3_600_000;
+
+    expect(drive.driveTo([0, -100], 36).alerts).toHaveLength(2);
+  });
+
+  test('an estimate that runs ahead of the car causes no second alert', () => {
+    const drive = startNorthbound().driveTo([0, -600], 72).loseSignal(28, [0, -300]);
+
+    expect(drive.driveTo([0, -20], 36).alerts).toHaveLength(1);
+  });
+
   test('a short detour restores the card without a second alert', () => {
     const drive = startNorthbound().driveTo([0, -500], 72).driveTo([150, -500], 36);
 

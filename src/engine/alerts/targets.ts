@@ -42,7 +42,7 @@ export interface TargetSet {
 
 /** Whether the target concerns traffic that moves in the direction `headingDeg`. */
 export function affectsHeading(
-  target: Target,
+  target: Pick<Target, 'headingDeg'>,
   headingDeg: number,
   toleranceDeg = HEADING_TOLERANCE_DEG,
 ): boolean {

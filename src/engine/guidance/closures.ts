@@ -1,9 +1,8 @@
 import type { RoadEvent } from '../../types/api';
+import { affectsHeading } from '../alerts/targets';
 import { projectOntoSegments, type Polyline } from '../geometry/polyline';
-import { getAngleDifferenceDeg } from '../geometry/spherical';
 
 const MAX_CLOSURE_DISTANCE_M = 25;
-const MAX_HEADING_DIFFERENCE_DEG = 45;
 /** Events are known within 20 km of the car, and a winding route is longer than that. */
 const SEARCH_LENGTH_M = 40_000;
 
@@ -28,9 +27,6 @@ export function isClosureAhead(
   }).some(
     (projection) =>
       projection.offsetM > offsetM &&
-      getAngleDifferenceDeg(
-        event.traffic_heading_deg ?? projection.headingDeg,
-        projection.headingDeg,
-      ) <= MAX_HEADING_DIFFERENCE_DEG,
+      affectsHeading({ headingDeg: event.traffic_heading_deg }, projection.headingDeg),
   );
 }

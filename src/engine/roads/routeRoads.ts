@@ -8,6 +8,7 @@ import {
   slicePolyline,
   type Polyline,
 } from '../geometry/polyline';
+import { getDistanceM } from '../geometry/spherical';
 import { createLazyValue, memoize } from '../memoize';
 import type { Road, RoadMark, RoadPosition } from './road';
 
@@ -17,6 +18,7 @@ const PART_LENGTH_M = 250;
 const PART_OVERLAP_M = 80;
 const MAX_LISTED_TARGET_DISTANCE_M = 60;
 const MAX_UNLISTED_TARGET_DISTANCE_M = 15;
+const SEARCH_RADIUS_M = PART_LENGTH_M + MAX_LISTED_TARGET_DISTANCE_M;
 
 export interface AlertRoute {
   polyline: Polyline;
@@ -66,7 +68,8 @@ export function createRouteRoads(route: AlertRoute, targetSets: readonly TargetS
     const start = getPointAt(route.polyline, startM);
     if (!start) return [];
     return selectNearbySets(targetSets, start)
-      .flatMap((set) => set.findTargets(start, PART_LENGTH_M + MAX_LISTED_TARGET_DISTANCE_M))
+      .flatMap((set) => set.findTargets(start, SEARCH_RADIUS_M))
+      .filter((target) => getDistanceM(start, target) <= SEARCH_RADIUS_M)
       .flatMap((target) => {
         const offsetM = findTargetOffsetM(route, target, startM);
         return offsetM === null ? [] : [{ target, offsetM, turn: null }];
