@@ -21,9 +21,10 @@ import { createTargetSetSelector } from './targetSets';
 export interface DriveController {
   /** Restores which targets had alerted before the process ended. */
   loadMemory: () => Promise<void>;
-  /** Resolves when alerts are recorded and notified. Calls must not overlap. */
-  processFixes: (fixes: LocationFix[]) => Promise<void>;
-  processTick: () => Promise<void>;
+  /** Runs the engine on a delivery, or on a clock tick when it is empty. Calls must not overlap. */
+  processFixes: (fixes: LocationFix[]) => Promise<readonly EngineEffect[]>;
+  /** Publishes the engine's state. Resolves when the alerts are recorded and notified. */
+  applyResults: (effects: readonly EngineEffect[]) => Promise<void>;
 }
 
 interface Dependencies {
@@ -102,9 +103,13 @@ export function createDriveController(
 
   /** Only the final state is published, so a late batch announces only what is still ahead. */
   async function applyResults(effects: readonly EngineEffect[]): Promise<void> {
-    publishView();
-    announcer.dismissEndedAlerts();
-    await Promise.all(effects.map(applyEffect));
+    try {
+      publishView();
+    } finally {
+      // The engine emits an alert only once, so a subscriber that throws must not discard it.
+      announcer.dismissEndedAlerts();
+      await Promise.all(effects.map(applyEffect));
+    }
   }
 
   return {
@@ -112,6 +117,9 @@ export function createDriveController(
       engineState = createEngineState(await storedMemory.readValue().catch(() => null));
     },
     async processFixes(fixes) {
+      if (fixes.length === 0) {
+        return runEngine({ type: 'tick', nowMs: fixClock.getTimeMs() });
+      }
       fixClock.recordDelivery(Math.max(...fixes.map((fix) => fix.timestampMs)));
       const receivedAtMs = fixClock.getTimeMs();
       const effects: EngineEffect[] = [];
@@ -123,8 +131,8 @@ export function createDriveController(
         // The accepted position, unlike the fix, does not jump to another region by mistake.
         await cameraCache.loadTilesAround(engineState.view.position ?? fix);
       }
-      await applyResults(effects);
+      return effects;
     },
-    processTick: () => applyResults(runEngine({ type: 'tick', nowMs: fixClock.getTimeMs() })),
+    applyResults,
   };
 }

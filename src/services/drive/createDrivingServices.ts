@@ -48,23 +48,29 @@ export function createDrivingServices(
     onAlert,
   });
   let markStarted: () => void;
-  let lastTask = new Promise<void>((resolve) => (markStarted = resolve));
+  const startup = new Promise<void>((resolve) => (markStarted = resolve));
+  let lastTask: Promise<unknown> = startup;
   let tickInterval: ReturnType<typeof setInterval> | undefined;
 
   /** Runs `task` after `start` and after every earlier task, even one that has failed. */
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    lastTask = lastTask.then(task, task);
-    return lastTask;
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
   }
 
-  /** Runs for each delivery, and each second with no fixes wherever the system runs timers. */
+  /**
+   * Runs for each delivery, and each second with no fixes wherever the system runs timers. Only the
+   * engine step is queued, so a slow write or notification does not delay the next fix.
+   */
   async function advanceDrive(fixes: LocationFix[]): Promise<void> {
-    if (fixes.length > 0) {
-      tracking.recordFixDelivery();
-      await controller.processFixes(fixes);
-    } else {
-      await controller.processTick();
-    }
+    const effects = await enqueueTask(() => {
+      if (fixes.length > 0) {
+        tracking.recordFixDelivery();
+      }
+      return controller.processFixes(fixes);
+    });
+    await controller.applyResults(effects);
     audioQueue.stopStalledPlayback();
     await tracking.checkTimeouts();
   }
@@ -76,8 +82,8 @@ export function createDrivingServices(
 
   const subscriptions: Unsubscribe[] = [
     platform.location.subscribe({
-      onFixes: (fixes) => enqueueTask(() => advanceDrive(fixes)),
-      onGeofenceExit: () => enqueueTask(tracking.resumeTracking),
+      onFixes: advanceDrive,
+      onGeofenceExit: () => startup.then(tracking.resumeTracking),
     }),
   ];
 
@@ -100,7 +106,7 @@ export function createDrivingServices(
           }
         }),
       );
-      tickInterval = setInterval(() => enqueueTask(() => advanceDrive([])), TICK_INTERVAL_MS);
+      tickInterval = setInterval(() => advanceDrive([]), TICK_INTERVAL_MS);
       tracking.start();
       markStarted();
     },

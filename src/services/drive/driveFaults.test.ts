@@ -88,3 +88,30 @@ test.each(['writeError', 'readError'] as const)(
     expect(drive.guidance?.status).toBe('arrived');
   },
 );
+
+test('a storage write that never completes does not block later fixes', async () => {
+  const drive = await startTestDrive([camera]);
+  drive.platform.storage.setItem = () => new Promise(() => {});
+
+  for (const northM of [300, 320]) {
+    drive.position = getPosition([0, northM]);
+    await drive.wait(10);
+    void drive.platform.location.emitFixes(drive.createFix(72));
+  }
+  await drive.wait(0);
+
+  expect(drive.driveState.alerts).toMatchObject([{ distanceM: 680 }]);
+});
+
+test('an alert sounds although a subscriber of the drive store throws', async () => {
+  const drive = await startTestDrive([camera]);
+  drive.position = getPosition([0, 300]);
+  await drive.wait(10);
+  drive.stores.drive.subscribe(() => {
+    throw new Error('Subscriber failed');
+  });
+
+  await drive.emitFix(72).catch(() => drive.wait(0));
+
+  expect(drive.platform.audio.tones).toEqual(['alert']);
+});

@@ -140,6 +140,19 @@ describe('destinations', () => {
     });
   });
 
+  test('Home survives a launch at which storage could not be read', async () => {
+    const drive = await startTestDrive();
+    drive.services.destinations.savePlace('home', destination);
+    drive.platform.storage.readError = new Error('Storage is unavailable');
+    await drive.restart();
+    drive.platform.storage.readError = null;
+
+    await planRoutes(drive, [1]);
+    await drive.restart();
+
+    expect(drive.stores.destinations.getState().home).toEqual(destination);
+  });
+
   test('a failed save is reported', async () => {
     const drive = await startTestDrive();
     drive.platform.storage.writeError = new Error('Disk full');
