@@ -112,3 +112,13 @@ async def test_event_is_purged_a_week_after_its_expiry(
         now = clock() + timedelta(days=day_count)
 
         assert await purge_finished_events(session, now) == expected_count
+
+
+async def test_connection_is_transactional_again_after_a_listing(app, client, clock):
+    await list_events(client)
+
+    async with app.state.session_factory() as session:
+        await insert_event(session, clock())
+        await session.rollback()
+
+    assert await list_events(client) == []

@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from cachetools import FIFOCache
-from sqlalchemy import Float, bindparam, func, select
+from sqlalchemy import Float, bindparam, false, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roadcue.events.models import Event
@@ -21,7 +21,7 @@ AREA_CENTER = func.geography(
 AREA_REVISIONS_QUERY = (
     select(Event.id, Event.revision)
     .where(is_active_at(bindparam("now")), is_within(AREA_CENTER, bindparam("r", type_=Float)))
-    .order_by(Event.location.distance_centroid(AREA_CENTER))
+    .order_by(func.ST_Distance(Event.location, AREA_CENTER, false()))
     .limit(MAX_RESULT_COUNT)
 )
 
@@ -39,10 +39,12 @@ class EventDocumentCache:
     async def list_area_documents(
         self, session: AsyncSession, area: Area, now: datetime
     ) -> list[bytes]:
-        """Return the active events in `area`, nearest first."""
-        rows = await session.execute(AREA_REVISIONS_QUERY, {**area.model_dump(), "now": now})
+        """Return the active events in `area`, nearest first. `session` must be unused so far."""
+        # Without a transaction, the common case takes one round trip instead of three.
+        connection = await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        rows = await connection.execute(AREA_REVISIONS_QUERY, {**area.model_dump(), "now": now})
         documents = {
-            event_id: self._documents.get((event_id, revision)) for event_id, revision in rows
+            event_id: self._documents.get((event_id, revision)) for event_id, revision in rows.all()
         }
         missing_ids = [event_id for event_id, document in documents.items() if document is None]
         documents.update(await self.load_documents(session, missing_ids, now))

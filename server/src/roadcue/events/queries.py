@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from shapely.geometry.base import BaseGeometry
-from sqlalchemy import BindParameter, ColumnElement, and_, func, literal_column, select
+from sqlalchemy import BindParameter, ColumnElement, and_, false, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -24,7 +24,7 @@ def is_active_at(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]
 
 def is_within(geography: ColumnElement[object], distance_m: object) -> ColumnElement[bool]:
     """Match events near `geography`, measured on a sphere like `get_distance_m`."""
-    return func.ST_DWithin(Event.location, geography, distance_m, literal_column("false"))
+    return func.ST_DWithin(Event.location, geography, distance_m, false())
 
 
 def is_recent_report(author_id: UUID, now: datetime) -> ColumnElement[bool]:

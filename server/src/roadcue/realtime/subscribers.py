@@ -22,7 +22,7 @@ type Cell = tuple[int, int]
 
 
 class Subscriber:
-    """The sending side of a connection. It calls `on_overflow` once its client is too far behind."""
+    """The sending side of a connection. It calls `on_overflow` if its client falls far behind."""
 
     def __init__(self, websocket: WebSocket, on_overflow: Callable[[], None]) -> None:
         self._websocket = websocket
