@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.databases import create_temporary_database
+from tests.support.osm import OsmBuilder
 from tests.support.servers import find_free_port
 
 
@@ -45,3 +46,12 @@ async def test_invalid_smtp_url_stops_the_server_without_showing_it(run_cli, mon
 
     assert line.startswith("Error: SMTP_URL: ")
     assert "s3cret" not in line
+
+
+async def test_unusable_data_directory_gives_one_line(run_cli, monkeypatch, tmp_path):
+    osm = OsmBuilder()
+    osm.add_road([(0, 0), (1000, 0)])
+    osm_path = osm.write_file(tmp_path / "map.osm.pbf")
+    monkeypatch.setenv("DATA_DIRECTORY", str(osm_path))
+
+    assert "Not a directory" in get_error_line(await run_cli("import-map", osm_path))

@@ -33,7 +33,7 @@ def load_settings[SettingsT: StorageSettings](settings_class: type[SettingsT]) -
 def exit_on_expected_error() -> Iterator[None]:
     try:
         yield
-    except CommandError as error:
+    except (CommandError, OSError) as error:
         exit_with_error(str(error))
     except DatabaseUnavailableError as error:
         exit_with_error(f"cannot reach the database at DATABASE_URL: {error}")

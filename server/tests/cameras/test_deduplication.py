@@ -43,7 +43,7 @@ def test_cameras_of_two_sources_merge_within_50_m(east_m, expected_count):
     assert len(get_merged_ids(create_camera("a:1"), create_camera("b:1", east_m))) == expected_count
 
 
-def test_cameras_of_one_source_never_merge():
+def test_nearby_cameras_of_one_source_stay_separate():
     cameras = [create_camera("a:1"), create_camera("a:2", 10), create_camera("b:1", 5)]
 
     assert get_merged_ids(*cameras) == ["a:1", "a:2"]
@@ -115,3 +115,11 @@ async def test_duplicate_is_served_once_its_twin_is_removed(client, session_fact
     await run_cli("remove-camera-source", "a")
 
     assert await fetch_camera_ids(client) == ["b:0"]
+
+
+async def test_identical_cameras_with_two_ids_are_served_once(session_factory, client):
+    cameras = [{"id": camera_id, "lat": 55.6, "lon": 37.6} for camera_id in (2, 1)]
+
+    await import_cameras(session_factory, cameras)
+
+    assert await fetch_camera_ids(client) == ["test:1"]

@@ -1,8 +1,9 @@
-"""Merging of what several sources list twice. Entries of one source never merge."""
+"""Merging of what is listed twice. Entries of one source merge only when they are identical."""
 
 import itertools
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
+from operator import attrgetter
 
 import numpy as np
 import shapely
@@ -17,6 +18,7 @@ SAME_DIRECTION_TOLERANCE_DEG = 45
 
 def merge_duplicate_cameras(cameras: Sequence[Camera]) -> list[Camera]:
     """Return one camera for each group of duplicates. The input order does not matter."""
+    cameras = remove_identical_cameras(cameras)
     pairs = sorted(find_nearby_pairs(cameras), key=get_pair_priority)
     superseded_ids = find_superseded_ids(pairs)
     groups = {camera.id: [camera] for camera in cameras}
@@ -29,6 +31,13 @@ def merge_duplicate_cameras(cameras: Sequence[Camera]) -> list[Camera]:
         for camera_id, group in groups.items()
         if group[0].id == camera_id
     ]
+
+
+def remove_identical_cameras(cameras: Sequence[Camera]) -> list[Camera]:
+    """Keep the lowest id of the cameras that one source lists with the same values."""
+    get_values = attrgetter("source", "lat", "lon", "kind", "heading_deg", "speed_limit_kmh")
+    descending_cameras = sorted(cameras, key=attrgetter("id"), reverse=True)
+    return list({get_values(camera): camera for camera in descending_cameras}.values())
 
 
 def find_nearby_pairs(cameras: Sequence[Camera]) -> Iterator[tuple[Camera, Camera]]:

@@ -1,6 +1,8 @@
+import pytest
 from hypothesis import given, strategies
 
 from roadcue.cameras.readers import FileFormat
+from roadcue.errors import CommandError
 from tests.support.camera_files import (
     create_record_lists,
     get_records,
@@ -40,3 +42,12 @@ def test_unquoted_decimal_commas_are_not_read_as_a_position():
     result = read_content("2.5,48.1,max@80\n2,5,48,1,max@80")
 
     assert [problem.location for problem in result.skipped] == ["line 2"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["lat,lon,name\n55.7,37.6,a", "IDX,X,Y,TYPE,SPEED,DIRTYPE,DIRECTION\n1,37.6,55.7,1,60,0,0"],
+)
+def test_header_with_another_column_order_is_refused(text):
+    with pytest.raises(CommandError, match="does not start with longitude and latitude"):
+        read_content(text, FileFormat.GARMIN)

@@ -54,3 +54,14 @@ def test_line_feature_is_skipped():
     assert read_content(create_collection(feature)).skipped == [
         ("feature 1", "geometry is not one point")
     ]
+
+
+def test_enforcement_tags_are_recognized_without_an_osm_id():
+    features = [
+        {"geometry": {"type": "Point", "coordinates": [37.6, 55.7]}, "properties": properties}
+        for properties in ({"enforcement": "traffic_signals"}, {"enforcement": "maxheight"})
+    ]
+
+    records = get_records(read_content(json.dumps({"features": features})))
+
+    assert [record.kind for record in records] == ["red_light"]

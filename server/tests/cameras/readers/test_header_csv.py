@@ -48,6 +48,9 @@ def test_every_row_is_imported_or_skipped(cells):
         "Latitude,Longitude,Speed limit",
         "LAT,LNG,maxSpeed",
         "Y,X,limit",
+        "CAMERA_LAT,CAMERA_LON,Posted speed",
+        "decimalLatitude,decimalLongitude,limit",
+        "Breitengrad,Laengengrad,Tempo",
         "Latitude (WGS84),Longitude (WGS84),Speed (km/h)",
         "latitud,longitud,velocidad",
         "Широта,Долгота,Ограничение скорости",
@@ -153,3 +156,16 @@ def test_terminal_escape_in_a_value_is_not_repeated_in_the_reason():
 def test_unclosed_quotation_mark_is_refused_with_its_line():
     with pytest.raises(CommandError, match="line 3: a quotation mark is not closed"):
         read_content('lat,lon,name\n55.1,37.1,a\n55.2,37.2,"b\n55.3,37.3,c\n')
+
+
+@pytest.mark.parametrize("heading_text", ["-1", "999"])
+def test_placeholder_heading_is_not_a_direction(heading_text):
+    assert read_one_record(f"lat,lon,heading\n55.7,37.6,{heading_text}").heading_deg is None
+
+
+def test_mph_in_a_unit_column_converts_the_limit():
+    assert read_one_record("lat,lon,limit,unit\n51.5,-0.1,30,MPH").speed_limit_kmh == 48
+
+
+def test_kind_word_inside_another_word_is_not_matched():
+    assert read_content("lat,lon,type\n55.7,37.6,Automobile").cameras == []

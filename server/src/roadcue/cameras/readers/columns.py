@@ -28,6 +28,7 @@ from roadcue.errors import CommandError
 type FieldName = Literal["id", "lat", "lon", "kind", "heading_deg", "speed_limit_kmh"]
 type ColumnNames = dict[FieldName, str]
 
+POSITION_PREFIX = r"((gps|geo|decimal|wgs ?84|camera|cam|site|location|position) )?"
 DEGREE_SUFFIX = r"( (deg|degrees|dd|decimal|wgs ?84|x|y))*"
 SPEED_WORDS = (
     r"speed|limit|vitesse|velocida|velocita|geschwindigkeit|tempo|\bvma\b|скорост|огранич|лимит"
@@ -39,11 +40,12 @@ NON_LIMIT_WORDS = r"\b(id|name|cam|camera|type|units?|date)\b"
 COLUMN_PATTERNS: dict[FieldName, tuple[str, ...]] = {
     "id": (r"id", r"(speed )?(camera|cam|radar|site) id|id (camera|radar)|idx|identifi(er|ant)"),
     "lat": (
-        rf"(gps )?(lat|latitude?|latitudine|breite(ngrad)?|широта){DEGREE_SUFFIX}",
+        rf"{POSITION_PREFIX}(lat|latitude?|latitudine|breite(ngrad)?|широта){DEGREE_SUFFIX}",
         r"((point|coord) )?y",
     ),
     "lon": (
-        rf"(gps )?(lon|lng|long|longitude?|longitudine|lange(ngrad)?|долгота){DEGREE_SUFFIX}",
+        rf"{POSITION_PREFIX}(lon|lng|long|longitude?|longitudine|lae?nge(ngrad)?|долгота)"
+        + DEGREE_SUFFIX,
         r"((point|coord) )?x",
     ),
     "kind": (r"kind", r"((camera|radar) )?(type?|tipo|тип|вид)( (de )?(radar|camera|камеры))?"),
@@ -108,7 +110,9 @@ def read_named_fields(
     result: ReadResult,
 ) -> CameraEntry:
     texts = {field_name: row.get(name, "") for field_name, name in columns.items()}
-    unit = "mph" if "mph" in columns.get("speed_limit_kmh", "").casefold() else "km/h"
+    has_mph_header = "mph" in columns.get("speed_limit_kmh", "").casefold()
+    has_mph_cell = "mph" in map(str.casefold, row.values())
+    unit = "mph" if has_mph_header or has_mph_cell else "km/h"
     record = CameraRecord(
         *point,
         kind=parse_kind(texts.get("kind", ""), mapping),

@@ -2,6 +2,8 @@
 
 import re
 
+from roadcue.cameras.readers.columns import FieldMapping, find_matching_columns
+from roadcue.cameras.readers.header_csv import find_csv_table
 from roadcue.cameras.readers.records import CameraEntry, CameraRecord, ReadResult, RowError
 from roadcue.cameras.readers.tables import Table, find_table
 from roadcue.cameras.readers.values import (
@@ -39,10 +41,21 @@ def is_garmin_text(text: str) -> bool:
     return table is not None and any(re.search(r"@\d", name) for name in table.first_row[2:3])
 
 
+def validate_column_order(text: str) -> None:
+    """Refuse a file whose header shows that reading it by position would misplace every camera."""
+    mapping = FieldMapping()
+    table = find_csv_table(text, mapping)
+    if table and not find_matching_columns("lon", table.first_row[:1], mapping):
+        raise CommandError(
+            "the header does not start with longitude and latitude, as format garmin requires"
+        )
+
+
 def read_garmin(text: str) -> ReadResult:
     table = find_garmin_table(text)
     if table is None:
         raise CommandError("no row starts with a longitude and a latitude")
+    validate_column_order(text)
     result = ReadResult()
     for location, cells in table.iterate_rows(has_header=False):
         with result.skip_on_error(location):

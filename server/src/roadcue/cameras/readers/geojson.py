@@ -5,7 +5,7 @@ from pydantic import BaseModel, JsonValue
 from roadcue.cameras.readers.columns import FieldMapping, read_named_fields, resolve_columns
 from roadcue.cameras.readers.json_documents import parse_json_document
 from roadcue.cameras.readers.osm_cameras import read_tagged_camera
-from roadcue.cameras.readers.osm_elements import is_enforcement_node
+from roadcue.cameras.readers.osm_elements import Tags, find_enforced_kind, get_enforcements
 from roadcue.cameras.readers.records import CameraEntry, Point, ReadResult, RowError
 from roadcue.cameras.readers.values import parse_position
 
@@ -23,10 +23,7 @@ class FeatureCollection(BaseModel):
 def read_geojson(text: str, mapping: FieldMapping) -> ReadResult:
     features = parse_json_document(text, FeatureCollection, "GeoJSON").features
     rows = [get_property_texts(feature.properties or {}) for feature in features]
-    has_osm_tags = not (mapping.columns or mapping.kinds) and any(
-        row.get("highway") == "speed_camera" or ("@id" in row and is_enforcement_node(row))
-        for row in rows
-    )
+    has_osm_tags = not (mapping.columns or mapping.kinds) and any(map(has_osm_camera_tags, rows))
     names = sorted({name for row in rows for name in row})
     columns = resolve_columns(
         () if has_osm_tags else ("id", "kind", "heading_deg", "speed_limit_kmh"), names, mapping
@@ -46,6 +43,11 @@ def read_geojson(text: str, mapping: FieldMapping) -> ReadResult:
                 entry = entry._replace(file_id=str(feature.id))
             result.cameras.append(entry)
     return result
+
+
+def has_osm_camera_tags(row: Tags) -> bool:
+    enforced_kind = find_enforced_kind(get_enforcements(row))
+    return row.get("highway") == "speed_camera" or enforced_kind is not None
 
 
 def get_property_texts(properties: dict[str, JsonValue]) -> dict[str, str]:

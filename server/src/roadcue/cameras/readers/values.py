@@ -12,6 +12,9 @@ MIN_SPEED_LIMIT_KMH = 5
 MAX_SPEED_LIMIT_KMH = 200
 MIN_PROJECTED_MAGNITUDE = 1000
 COORDINATE_DECIMALS = 7
+UNKNOWN_HEADING_DEG = -1
+# Some lists add 180 to a heading and do not reduce the sum. Larger values are placeholders.
+MAX_HEADING_MAGNITUDE_DEG = 720
 
 NUMBER_PATTERN = re.compile(r"[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]?\d{1,2})?", re.ASCII | re.I)
 SPEED_PATTERN = re.compile(r"(?P<number>[\d.,]+)\s*(?P<unit>mph|km/?h|kph|км/ч)?")
@@ -44,7 +47,7 @@ KIND_PATTERNS = {
     CameraKind.AVERAGE_SPEED: re.compile(
         r"average|\bsection|moyenne|troncon|tramo|abschnitt|средн"
     ),
-    CameraKind.MOBILE_FIXED_SPOT: re.compile(r"mobil|movel|movil|itin.*raire|мобильн|передвижн"),
+    CameraKind.MOBILE_FIXED_SPOT: re.compile(r"\bmobil|movel|movil|itin.*raire|мобильн|передвижн"),
     CameraKind.FIXED: re.compile(
         r"\bfi[xj]|stationar|discriminant|controlador|redutor|стационар"
         r"|^(max ?)?(speed|(speed ?)?cam(era)?|radar|blitzer|камера|радар)$"
@@ -94,7 +97,15 @@ def create_point(lat: float, lon: float) -> Point:
 
 
 def parse_heading(text: str) -> float | None:
-    return None if is_missing(text) else normalize_heading(parse_number(text, "heading"))
+    """Return None for an unknown heading. A wrong one would silence the camera."""
+    if is_missing(text):
+        return None
+    heading_deg = parse_number(text, "heading")
+    if heading_deg == UNKNOWN_HEADING_DEG:
+        return None
+    if abs(heading_deg) > MAX_HEADING_MAGNITUDE_DEG:
+        raise RowError(f"heading {quote_value(text)} is not an angle in degrees")
+    return normalize_heading(heading_deg)
 
 
 def normalize_heading(heading_deg: float) -> float:
