@@ -29,6 +29,7 @@ export function PressableMarker({ map, marker, onPress }: PressableMarkerProps):
   useEffect(() => {
     overlay.setLngLat(marker.position);
     overlay.getElement().setAttribute('aria-label', marker.accessibilityLabel);
+    overlay.getElement().dataset.kind = marker.icon.kind;
     setMarkerImage(overlay.getElement(), getMarkerImage(marker.icon), MARKER_SIZE);
   }, [overlay, marker]);
 

@@ -17,8 +17,12 @@
   cursor: pointer;
 }
 
-.map-cursor {
+.map-marker[data-kind='destination'] {
   z-index: 1;
+}
+
+.map-cursor {
+  z-index: 2;
   pointer-events: none;
 }
 

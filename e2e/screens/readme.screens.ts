@@ -11,7 +11,7 @@ import {
 
 const STRIP_STYLE = `
   body { display: flex; gap: 12px; width: max-content; margin: 0 }
-  img { width: 260px; border: 1px solid #8889; border-radius: 28px }
+  img { width: 240px; border: 1px solid #8889; border-radius: 26px }
 `;
 
 test.use({ deviceScaleFactor: 2 });
