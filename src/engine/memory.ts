@@ -16,7 +16,7 @@ export type EngineMemory = z.infer<typeof engineMemorySchema>;
 export function createMemory(alerts: AlertState, sectionEntry: SectionEntry | null): EngineMemory {
   const unpassedAlerts = [
     ...alerts.active.map((alert) => ({ ...alert, targetId: alert.target.id })),
-    ...alerts.inactive.filter(({ isPassed }) => !isPassed),
+    ...alerts.inactive.filter(({ outcome }) => outcome !== 'passed'),
   ];
   return {
     alerts: unpassedAlerts.map(({ targetId, bearingDeg, detectedAtMs }) => ({
@@ -28,11 +28,11 @@ export function createMemory(alerts: AlertState, sectionEntry: SectionEntry | nu
   };
 }
 
-/** A restored alert counts as left behind, so it gets its card back without a second alert. */
+/** A restored alert counts as not passed, so it gets its card back without a second alert. */
 export function restoreAlerts(memory: EngineMemory | null): AlertState {
   const alerts = memory?.alerts ?? [];
   return {
     active: [],
-    inactive: alerts.map((alert) => ({ ...alert, isPassed: false, undetectedM: 0 })),
+    inactive: alerts.map((alert) => ({ ...alert, outcome: 'unknown', undetectedM: 0 })),
   };
 }

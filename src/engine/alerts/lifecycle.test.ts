@@ -122,6 +122,21 @@ describe('re-arming', () => {
     expect(drive.driveTo([0, -20], 36).alerts).toHaveLength(1);
   });
 
+  test('a ramp that loops around to the far side of the camera gives no second alert', () => {
+    const drive = new EngineDrive([150, -900], [createUnmappedSet([[0, 0]])]);
+
+    drive.driveTo([150, 200], 72).driveTo([0, 200], 36).driveTo([0, 20], 36);
+
+    expect(drive.alerts).toHaveLength(1);
+    expect(drive.view.alerts).toHaveLength(1);
+  });
+
+  test('A2: a U-turn after a pass without fixes gives a second alert', () => {
+    const drive = startNorthbound().driveTo([0, -200], 72).loseSignal(20, [0, 200]);
+
+    expect(drive.driveTo([0, 300], 72).driveTo([0, 20], 72).alerts).toHaveLength(2);
+  });
+
   test('a short detour restores the card without a second alert', () => {
     const drive = startNorthbound().driveTo([0, -500], 72).driveTo([150, -500], 36);
 

@@ -19,7 +19,7 @@ const PASSED_REARM_DISTANCE_M = 100;
 const LEFT_REARM_DELAY_MS = 240_000;
 const LEFT_REARM_DISTANCE_M = 200;
 const MAX_INACTIVE_AGE_MS = 15 * 60_000;
-/** An approach from the opposite side is a new pass at once. */
+/** An approach from the opposite side is a new pass at once, unless the target was left behind. */
 const MIN_OPPOSITE_PASS_ANGLE_DEG = 135;
 /** Nearer than this, the bearing to a target is mostly GPS noise. */
 const MIN_OPPOSITE_PASS_DISTANCE_M = 25;
@@ -39,11 +39,14 @@ interface ActiveAlert extends DetectionAge {
   isAnnounced: boolean;
 }
 
+/** `unknown`: the alert ended without evidence of where the car went, as in a tunnel. */
+type Outcome = 'passed' | 'left_behind' | 'unknown';
+
 /** A target whose alert has ended, and which may not alert again yet. */
 export interface InactiveAlert extends DetectionAge {
   targetId: string;
   bearingDeg: number;
-  isPassed: boolean;
+  outcome: Outcome;
 }
 
 export interface AlertState {
@@ -68,16 +71,24 @@ export function getDetectionRangeM({ active }: AlertState, car: CarState): numbe
   return Math.max(getAlertDistanceM(car.speedMps), farthestAlertM + RANGE_MARGIN_M);
 }
 
-function deactivateAlert(alert: ActiveAlert, isPassed: boolean): InactiveAlert {
+function deactivateAlert(alert: ActiveAlert, outcome: Outcome): InactiveAlert {
   const { target, bearingDeg, detectedAtMs } = alert;
-  return { targetId: target.id, bearingDeg, isPassed, detectedAtMs, undetectedM: 0 };
+  return { targetId: target.id, bearingDeg, outcome, detectedAtMs, undetectedM: 0 };
 }
 
 function isRearmed(alert: InactiveAlert, timeMs: number): boolean {
   const ageMs = Math.abs(timeMs - alert.detectedAtMs);
   if (ageMs >= MAX_INACTIVE_AGE_MS) return true;
-  if (alert.isPassed) return alert.undetectedM >= PASSED_REARM_DISTANCE_M;
+  if (alert.outcome === 'passed') return alert.undetectedM >= PASSED_REARM_DISTANCE_M;
   return ageMs >= LEFT_REARM_DELAY_MS && alert.undetectedM >= LEFT_REARM_DISTANCE_M;
+}
+
+function isOppositePass(earlier: InactiveAlert, bearingDeg: number, distanceM: number): boolean {
+  return (
+    earlier.outcome !== 'left_behind' &&
+    distanceM >= MIN_OPPOSITE_PASS_DISTANCE_M &&
+    getAngleDifferenceDeg(bearingDeg, earlier.bearingDeg) >= MIN_OPPOSITE_PASS_ANGLE_DEG
+  );
 }
 
 /** Moves each started alert forward, and ends those that are passed or left behind. */
@@ -110,10 +121,10 @@ function advanceAlerts(
       const isPassed =
         !car.isEstimated &&
         getDistanceM(car.position, alert.target) <= MAX_PASS_DISTANCE_M + car.drivenM;
-      inactive.push(deactivateAlert(alert, isPassed));
+      inactive.push(deactivateAlert(alert, isPassed ? 'passed' : 'unknown'));
       if (isPassed) passedTargets.push(alert.target);
     } else if (undetectedMs > CLEAR_DELAY_MS && undetectedM >= CLEAR_DISTANCE_M) {
-      inactive.push(deactivateAlert(alert, false));
+      inactive.push(deactivateAlert(alert, car.isEstimated ? 'unknown' : 'left_behind'));
     } else {
       active.push({ ...alert, distanceM: expectedM, undetectedM });
     }
@@ -163,11 +174,8 @@ export function updateAlerts(
 
     const bearingDeg = getBearingDeg(car.position, target);
     const earlier = inactive.find(({ targetId }) => targetId === target.id);
-    const isSamePass =
-      earlier !== undefined &&
-      (distanceM < MIN_OPPOSITE_PASS_DISTANCE_M ||
-        getAngleDifferenceDeg(bearingDeg, earlier.bearingDeg) < MIN_OPPOSITE_PASS_ANGLE_DEG);
-    if (isSamePass && earlier.isPassed) continue;
+    const isSamePass = earlier !== undefined && !isOppositePass(earlier, bearingDeg, distanceM);
+    if (isSamePass && earlier.outcome === 'passed') continue;
     if (earlier) inactive.splice(inactive.indexOf(earlier), 1);
 
     const alert: ActiveAlert = {
@@ -188,7 +196,7 @@ export function updateAlerts(
   return { state: { active: active.sort(compareDistances), inactive }, effects };
 }
 
-/** Ends the alerts that `shouldClear` selects, as if their targets had been left behind. */
+/** Ends the alerts that `shouldClear` selects, without counting their targets as passed. */
 export function clearAlerts(
   state: AlertState,
   shouldClear: (target: Target) => boolean,
@@ -197,6 +205,6 @@ export function clearAlerts(
   if (cleared.length === 0) return state;
   return {
     active: state.active.filter((alert) => !cleared.includes(alert)),
-    inactive: [...state.inactive, ...cleared.map((alert) => deactivateAlert(alert, false))],
+    inactive: [...state.inactive, ...cleared.map((alert) => deactivateAlert(alert, 'unknown'))],
   };
 }
