@@ -46,6 +46,14 @@ def test_a_minor_road_has_no_continuation_across_a_major_one():
     assert edges[SOUTH, CENTER].continuation is None
 
 
+def test_a_major_road_that_turns_does_not_continue_into_a_minor_one():
+    edges = build_edges(
+        create_way([SOUTH, CENTER, EAST], rank=2), create_way([CENTER, NORTH], rank=4)
+    )
+
+    assert edges[SOUTH, CENTER].continuation is None
+
+
 def test_a_oneway_road_has_one_edge():
     assert list(build_edges(create_way([SOUTH, NORTH], is_oneway=True))) == [(SOUTH, NORTH)]
 

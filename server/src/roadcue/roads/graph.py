@@ -110,9 +110,8 @@ def choose_continuation(edge: Edge, successors: Sequence[Edge]) -> Edge | None:
     if len(successors) <= 1:
         return successors[0] if successors else None
     cheapest = min(successors, key=lambda successor: get_turn_cost(edge, successor))
-    # Most cars that come to a more important road turn onto it instead of crossing it.
-    rank = min(edge.way.rank, cheapest.way.rank)
-    if any(other.way.rank < rank and not other.way.is_link for other in successors):
+    # Where another exit is a more important road, most cars take that one despite the turn.
+    if any(other.way.rank < cheapest.way.rank and not other.way.is_link for other in successors):
         return None
     return cheapest if get_turn_cost(edge, cheapest) <= MAX_CONTINUATION_COST else None
 
