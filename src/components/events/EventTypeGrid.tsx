@@ -27,6 +27,8 @@ export function EventTypeGrid({ value, onChange }: EventTypeGridProps): ReactEle
   const { width, isLandscape } = useScreenSize();
   const columnCount = isLandscape ? EVENT_TYPES.length : PORTRAIT_COLUMN_COUNT;
   const cellWidth = Math.min(width, MAX_CONTENT_WIDTH) / columnCount;
+  // In a narrow cell, two words on one line would touch the next label.
+  const wordSeparator = cellWidth > MIN_CELL_WIDTH ? ' ' : '\n';
 
   function selectType(type: EventType): void {
     device.playHaptic('selection');
@@ -40,6 +42,7 @@ export function EventTypeGrid({ value, onChange }: EventTypeGridProps): ReactEle
           key={type}
           role="radio"
           aria-checked={type === value}
+          aria-label={common.alertTypes[type]}
           onPress={() => selectType(type)}
           style={[
             styles.cell,
@@ -54,7 +57,7 @@ export function EventTypeGrid({ value, onChange }: EventTypeGridProps): ReactEle
             maxFontSizeMultiplier={Math.max(1, cellWidth / MIN_CELL_WIDTH)}
             style={styles.label}
           >
-            {common.alertTypes[type]}
+            {common.alertTypes[type].replace(' ', wordSeparator)}
           </Text>
         </Touchable>
       ))}
