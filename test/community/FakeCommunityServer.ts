@@ -66,13 +66,14 @@ export class FakeCommunityServer {
 
   /** The server applies requests of `route` at once and answers after the returned function runs. */
   holdResponses(route: string) {
-    const release = Promise.withResolvers<void>();
+    let releaseResponses!: () => void;
+    const release = new Promise<void>((resolve) => (releaseResponses = resolve));
     this.interceptors.set(route, async (respond) => {
       const response = respond();
-      await release.promise;
+      await release;
       return response;
     });
-    return release.resolve;
+    return releaseResponses;
   }
 
   private async handleRequest(request: Request) {
