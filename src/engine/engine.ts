@@ -62,7 +62,6 @@ export function createEngineState(memory: EngineMemory | null = null): EngineSta
   return {
     view: {
       position: null,
-      isEstimated: false,
       courseDeg: null,
       speedKmh: null,
       limitKmh: null,
@@ -127,12 +126,7 @@ function applyFix(
   const drivenM = state.car?.isEstimated ? getUncountedDistanceM(state.car, car) : car.drivenM;
   const update = advanceCar(state, { ...car, drivenM }, roads, context);
   const measured = { car, roads, section: update.state.section };
-  const view = {
-    ...state.view,
-    position: car.position,
-    courseDeg: car.courseDeg,
-    isEstimated: false,
-  };
+  const view = { ...state.view, position: car.position, courseDeg: car.courseDeg };
   return { ...update, state: { ...update.state, motion, measured, view } };
 }
 
@@ -147,7 +141,7 @@ function applySignalLoss(state: EngineState, nowMs: number, context: EngineConte
   const update = advanceCar(state, estimate.car, estimate.roads, context);
   if (!estimate.isOnRoad) return update;
   const { position, courseDeg } = estimate.car;
-  const view = { ...state.view, position, courseDeg, isEstimated: true };
+  const view = { ...state.view, position, courseDeg };
   return { ...update, state: { ...update.state, view } };
 }
 

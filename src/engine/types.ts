@@ -24,9 +24,8 @@ export type EngineEffect =
   | { type: 'save_memory'; memory: EngineMemory };
 
 export interface EngineView {
+  /** Extrapolated along the road while fixes have stopped. */
   position: Coordinates | null;
-  /** Whether `position` is extrapolated along the road because fixes have stopped. */
-  isEstimated: boolean;
   courseDeg: number | null;
   /** `null` when the fix is missing, inaccurate or stale. */
   speedKmh: number | null;

@@ -36,8 +36,8 @@ const MAX_LATERAL_DISTANCE_M = 300;
 const ABEAM_DISTANCE_M = 50;
 
 /** When the car's road is uncertain, an alert waits until the target is this near. */
-const LAST_CHANCE_LEAD_S = 9;
-const MIN_LAST_CHANCE_DISTANCE_M = 80;
+const URGENT_LEAD_S = 9;
+const MIN_URGENT_DISTANCE_M = 80;
 /** The least useful warning, including the time to recognize that the car has turned. */
 const MIN_LEAD_S = 6.5;
 /** The top speed through a right-angle turn. It rises in proportion as the angle shrinks. */
@@ -83,16 +83,16 @@ function detectInCone(
   return detections;
 }
 
-function isLastChance(distanceM: number, car: CarState): boolean {
-  return distanceM <= Math.max(MIN_LAST_CHANCE_DISTANCE_M, car.speedMps * LAST_CHANCE_LEAD_S);
+function isAlertUrgent(distanceM: number, car: CarState): boolean {
+  return distanceM <= Math.max(MIN_URGENT_DISTANCE_M, car.speedMps * URGENT_LEAD_S);
 }
 
 /** Whether the car can take the turn, and would then reach the target too soon for an alert. */
 function needsAlertBeforeTurn(turn: Turn, distanceM: number, car: CarState): boolean {
   const { angleDeg, targetDistanceM } = turn;
-  // Without fixes the turn would go unnoticed, so its junction is the last chance.
-  if (car.isEstimated) return isLastChance(distanceM - targetDistanceM, car);
-  if (!isLastChance(distanceM, car)) return false;
+  // Without fixes the turn would go unnoticed, so the lead is measured to its junction.
+  if (car.isEstimated) return isAlertUrgent(distanceM - targetDistanceM, car);
+  if (!isAlertUrgent(distanceM, car)) return false;
   const turnSpeedMps = (RIGHT_ANGLE_SPEED_MPS * 90) / Math.min(90, angleDeg);
   const canTurn = car.isBraking || car.speedMps <= turnSpeedMps;
   const exitSpeedMps = Math.max(MIN_TURN_EXIT_SPEED_MPS, Math.min(car.speedMps, turnSpeedMps));
@@ -108,7 +108,7 @@ function detectAlongRoad(
   return findMarksAhead(start, rangeM).map(({ mark, distanceM }) => {
     const canStartAlert = mark.turn
       ? needsAlertBeforeTurn(mark.turn, distanceM, car)
-      : isRoadCertain || isLastChance(distanceM, car);
+      : isRoadCertain || isAlertUrgent(distanceM, car);
     return { target: mark.target, distanceM, canStartAlert };
   });
 }

@@ -32,7 +32,7 @@ export interface Section {
 export interface TargetSet {
   /** Outside this box the set is skipped. */
   bounds: BoundingBox;
-  /** Returns at least the targets within `radiusM`, of those that `network` does not place. */
+  /** Returns at least the targets within `radiusM`, of those that `network` lacks. */
   findUnmappedTargets(position: Coordinates, radiusM: number): readonly Target[];
   /** Returns at least the targets within `radiusM`. */
   findTargets(position: Coordinates, radiusM: number): readonly Target[];
