@@ -37,7 +37,7 @@ export function Sheet({
   const { colors, floatingSurface } = useTheme();
   const { common } = useTranslations();
   const insets = useSafeAreaInsets();
-  const { width, isLandscape } = useScreenSize();
+  const { width } = useScreenSize();
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -71,8 +71,8 @@ export function Sheet({
 
   return (
     <BottomSheet
-      // A rotation leaves an open sheet off screen, so it is mounted again.
-      key={String(isLandscape)}
+      // A rotation or a resize leaves an open sheet off screen, so it is mounted again.
+      key={width}
       ref={ref}
       // An accessible container would hide the controls inside it from VoiceOver.
       accessible={false}
