@@ -59,6 +59,19 @@ test('music returns when the speech engine never reports an end', async () => {
   expect(audio.hasFocus).toBe(false);
 });
 
+test('an alert plays after a release of the focus has stalled', async () => {
+  const { queue, audio, device, endSpeech } = await createQueue();
+  audio.releaseFocus = () => new Promise(() => {});
+  await endSpeech();
+  queue.enqueueSound('alert', () => ({ text: 'camera' }));
+
+  device.clockOffsetMs = 21_000;
+  queue.stopStalledPlayback();
+  await setImmediate();
+
+  expect(audio.spokenTexts).toEqual(['first', 'camera']);
+});
+
 test('an alert plays before a prompt that was queued earlier', async () => {
   const { queue, audio, endSpeech } = await createQueue();
 

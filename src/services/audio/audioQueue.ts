@@ -56,22 +56,28 @@ export function createAudioQueue({ platform, stores, getLanguage }: ServiceConte
     }
   }
 
+  /** Waits until `operation` settles or is aborted. Resolves with whether it was aborted. */
+  async function runAbortable(operation: (signal: AbortSignal) => Promise<void>): Promise<boolean> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    playback = { startedAtMs: device.getTimeMs(), controller };
+    const aborted = new Promise((resolve) => signal.addEventListener('abort', resolve));
+    await Promise.race([operation(signal).catch(() => undefined), aborted]);
+    playback = null;
+    return signal.aborted;
+  }
+
   async function drainQueue(): Promise<void> {
     isDraining = true;
     let sound = dequeueSound();
     while (sound) {
-      const controller = new AbortController();
-      const { signal } = controller;
-      playback = { startedAtMs: device.getTimeMs(), controller };
-      const aborted = new Promise((resolve) => signal.addEventListener('abort', resolve));
-      await Promise.race([playSound(sound, signal), aborted]);
-      playback = null;
-      if (signal.aborted) {
-        await audio.stopPlayback().catch(() => undefined);
+      const currentSound = sound;
+      if (await runAbortable((signal) => playSound(currentSound, signal))) {
+        await runAbortable(() => audio.stopPlayback());
       }
       sound = dequeueSound();
       if (!sound) {
-        await audio.releaseFocus().catch(() => undefined);
+        await runAbortable(() => audio.releaseFocus());
         sound = dequeueSound();
       }
     }

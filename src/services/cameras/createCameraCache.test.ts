@@ -1,4 +1,9 @@
-import { createCamera, getPosition, ORIGIN_TILE_KEY } from '../../../test/driving/fixtures';
+import {
+  createCamera,
+  createRoute,
+  getPosition,
+  ORIGIN_TILE_KEY,
+} from '../../../test/driving/fixtures';
 import { installFakeTimers, startTestDrive, TestDrive } from '../../../test/driving/TestDrive';
 
 const DAY_S = 24 * 3600;
@@ -54,6 +59,19 @@ test('a requested refresh brings a new camera before the day is over', async () 
   drive.cameraServer.cameras = [camera];
 
   await drive.services.cameras.refreshTiles();
+
+  expect(getCameraState(drive).cameras).toEqual([camera]);
+});
+
+test('Go brings a camera that the route lists and the cached tile lacks', async () => {
+  const drive = await startTestDrive();
+  drive.cameraServer.cameras = [camera];
+  const corners: [number, number][] = [
+    [0, 0],
+    [0, 1200],
+  ];
+
+  await drive.startGuidance(createRoute(corners, { camera_ids: [camera.id] }));
 
   expect(getCameraState(drive).cameras).toEqual([camera]);
 });

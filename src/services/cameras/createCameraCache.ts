@@ -32,7 +32,7 @@ export interface CameraCache extends Service {
   getTilesInRange: () => CameraTile[];
   /** Resolves when the stored tiles in alert range are in memory. It never waits for the network. */
   loadTilesAround: (position: Coordinates) => Promise<void>;
-  /** Downloads the tiles along a route and protects them from eviction. */
+  /** Refreshes the tiles along a route, whatever their age, and protects them from eviction. */
   setRoute: (route: CachedRoute | null) => void;
   /** Asks the server for changes to the tiles around the car, whatever their age. */
   refreshTiles: () => Promise<void>;
@@ -98,7 +98,8 @@ export function createCameraCache(context: ServiceContext): CameraCache {
   async function refreshTile(key: string): Promise<void> {
     await memory.loadTiles([key]);
     const cached = memory.hasReadTile(key) ? memory.getTile(key) : await tileStorage.readTile(key);
-    if (!isDue(key, cached)) {
+    // A route can list a camera that the server has imported since the last daily refresh.
+    if (!isDue(key, cached) && !uncheckedRouteKeys.has(key)) {
       return;
     }
     const current = await downloadTile(context, key, cached ?? null);
