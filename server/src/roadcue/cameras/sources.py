@@ -1,5 +1,6 @@
 """The sources file, which lists what the daily import reads."""
 
+import re
 import tomllib
 from pathlib import Path
 from typing import Annotated
@@ -13,13 +14,15 @@ from roadcue.errors import CommandError, describe_validation_error
 
 
 def validate_source_name(name: str) -> str:
+    if not re.fullmatch(r"\w[\w.-]{0,49}", name):
+        raise ValueError(f"{name!r} must be up to 50 letters, digits, '_', '.' and '-'")
     if name == REPORTED_SOURCE_NAME:
         raise ValueError(f"{name!r} is reserved for cameras approved from drivers' reports")
     return name
 
 
 class SourceConfig(FieldMapping):
-    name: Annotated[str, Field(pattern=r"^\w[\w.-]{0,49}$"), AfterValidator(validate_source_name)]
+    name: Annotated[str, AfterValidator(validate_source_name)]
     location: str = Field(min_length=1)
     format: FileFormat | None = None
     max_download_mb: float = Field(default=500, gt=0)

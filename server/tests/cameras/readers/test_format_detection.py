@@ -1,9 +1,11 @@
+import os
 from contextlib import suppress
 
 import pytest
 from hypothesis import given, strategies
 
-from roadcue.cameras.readers import FileFormat
+from roadcue.cameras.readers import FileFormat, read_camera_file
+from roadcue.cameras.readers.columns import FieldMapping
 from roadcue.errors import CommandError
 from tests.support.camera_files import read_content
 
@@ -33,3 +35,10 @@ def test_arbitrary_bytes_give_no_cameras_and_no_crash(content, file_format):
         cameras = read_content(content, file_format).cameras
 
     assert cameras == []
+
+
+def test_pipe_is_refused(tmp_path):
+    os.mkfifo(tmp_path / "pipe")
+
+    with pytest.raises(CommandError, match="is not a regular file"):
+        read_camera_file(tmp_path / "pipe", None, FieldMapping())

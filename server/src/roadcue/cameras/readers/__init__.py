@@ -41,6 +41,9 @@ def read_camera_file(
     path: Path, file_format: FileFormat | None, mapping: FieldMapping
 ) -> ReadResult:
     """Read the file, whose content gives the format when `file_format` is None."""
+    # Readers open the file several times, and a pipe would lose its first rows.
+    if path.exists() and not path.is_file():
+        raise CommandError(f"{path} is not a regular file; save the list to one first")
     try:
         with path.open("rb") as file:
             signature = file.read(SIGNATURE_BYTES)

@@ -10,7 +10,7 @@ from roadcue.cameras.readers.values import quote_value
 from roadcue.errors import CommandError
 
 
-class Located(BaseModel):
+class OptionalPosition(BaseModel):
     model_config = ConfigDict(coerce_numbers_to_str=True, allow_inf_nan=False)
 
     lat: float | None = None
@@ -20,19 +20,19 @@ class Located(BaseModel):
         return None if self.lat is None or self.lon is None else Point(self.lat, self.lon)
 
 
-class Member(Located):
+class Member(OptionalPosition):
     type: str
     ref: int
     role: str = ""
-    geometry: list[Located | None] = []
+    geometry: list[OptionalPosition | None] = []
 
 
-class Element(Located):
+class Element(OptionalPosition):
     type: str
     id: int
     tags: dict[str, str] = {}
     nodes: list[int] = []
-    geometry: list[Located | None] = []
+    geometry: list[OptionalPosition | None] = []
     members: list[Member] = []
 
 
@@ -79,5 +79,5 @@ def add_relation(entry: Element, elements: OsmElements) -> None:
             elements.ways[member.ref] = OsmWay(get_geometry_points(member.geometry), {})
 
 
-def get_geometry_points(geometry: list[Located | None]) -> list[Point | None]:
+def get_geometry_points(geometry: list[OptionalPosition | None]) -> list[Point | None]:
     return [position.get_point() if position else None for position in geometry]
