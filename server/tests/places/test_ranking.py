@@ -25,7 +25,7 @@ def two_towns(osm):
 
 
 @pytest.mark.usefixtures("two_towns")
-async def test_nearer_namesake_comes_first(search):
+async def test_nearer_of_two_equal_names_comes_first(search):
     places = await search("High Street 5", point=(3_500, 0))
 
     assert list_values(places, "address")[:2] == ["Bexley", "Ashford"]
@@ -135,3 +135,20 @@ async def test_search_without_a_map_says_so(client):
     response = await client.get("/places", params={"q": "High Street"})
 
     assert (response.status_code, response.json()["code"]) == (503, "no_map")
+
+
+async def test_place_without_an_address_is_found_by_the_street_beside_it(osm, search):
+    for north_m, street in ((0, "Oak Street"), (1000, "Elm Street")):
+        osm.add_node((0, north_m), {"addr:street": street, "addr:housenumber": "1"})
+        osm.add_node((20, north_m), {"amenity": "pharmacy", "name": f"Chemist {north_m}"})
+
+    assert (await search("pharmacy on elm"))[0]["name"] == "Chemist 1000"
+
+
+@pytest.mark.parametrize(
+    "text", ["gasolinera", "benzinera", "posto de gasolina", "station service"]
+)
+async def test_kind_of_place_is_found_in_the_languages_of_the_lexicon(osm, search, text):
+    osm.add_node((0, 0), {"amenity": "fuel", "name": "Acme"})
+
+    assert [place["name"] for place in await search(text)] == ["Acme"]

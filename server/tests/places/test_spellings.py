@@ -1,4 +1,4 @@
-"""Each test searches one map, in which every expected address has a similar, nearer rival."""
+"""Each test searches one map, in which every expected address has a similar, nearer one."""
 
 import pytest
 
@@ -17,10 +17,13 @@ ADDRESSES = {
     "Hauptstraße": ["7", "7a", "12-16"],
     "Römerstraße": ["2"],
     "Mannheimer Straße": ["1"],
+    "Friedrich-Ebert-Straße": ["4"],
     "Friedrich-Ebert-Anlage": ["4"],
     "Rue de l'Église": ["10", "10 bis"],
     "Carrer d'Aragó": ["20"],
     "Avenida São João": ["300"],
+    "Rua 9 de Novembro": ["2"],
+    "Rua 15 de Novembro": ["2"],
     "Piazza Garibaldi": ["9"],
     "West 42nd Street": ["11"],
     "St. Mary's Road": ["10250"],
@@ -154,6 +157,25 @@ async def test_pasted_postal_address_is_found(assert_first_results):
     await assert_first_results(
         {
             "125009, Россия, г. Москва, ул. Новая, д. 29, кв. 2": "Новая улица, 29",
+            "Тверская область, г Тверь, ул Новая, стр 29": "Новая улица, 29",
             "Hauptstraße 7\n69117 Heidelberg, Deutschland": "Hauptstraße, 7",
         }
+    )
+
+
+async def test_word_shortened_without_a_dot_is_completed(assert_first_results):
+    await assert_first_results(
+        {"зел улица 3": "Зелёная улица, 3", "friedrich ebert anl 4": "Friedrich-Ebert-Anlage, 4"}
+    )
+
+
+async def test_number_in_a_name_is_found_as_a_word_or_a_roman_numeral(assert_first_results):
+    await assert_first_results(
+        {f"{number} de novembro 2": "Rua 15 de Novembro, 2" for number in ("quinze", "XV")}
+    )
+
+
+async def test_russian_typed_on_the_latin_layout_is_found(assert_first_results):
+    await assert_first_results(
+        {"ptktyfz 3": "Зелёная улица, 3", ",jkmifz ,hjyyfz 4": "Большая Бронная улица, 4"}
     )

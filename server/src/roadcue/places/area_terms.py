@@ -3,7 +3,7 @@
 from roadcue.geo import Position
 
 CELL_SIZE_DEG = 0.02
-# Towns and airports are worth offering at any distance.
+# Towns and airports are offered at any distance.
 EVERYWHERE_TERM = "#everywhere"
 MIN_EVERYWHERE_IMPORTANCE = 0.5
 

@@ -1,4 +1,4 @@
-"""Retrieval of the places worth ranking, through PostgreSQL's full-text index."""
+"""Retrieval of the places to rank, through PostgreSQL's full-text index."""
 
 import math
 from collections.abc import Iterable, Sequence
@@ -67,7 +67,7 @@ async def find_candidates(
 
 
 def is_broad_query(tokens: Sequence[Token]) -> bool:
-    """Tell whether the query is just begun, like "ул. Т", and so matches much of the map."""
+    """Tell whether the query is a short prefix, like "ул. Т", and so matches much of the map."""
     return bool(tokens[-1].costs_by_prefix) and all(
         token.kind is not TokenKind.WORD or len(token.term) <= MAX_BROAD_WORD_LENGTH
         for token in tokens
@@ -110,7 +110,7 @@ def match_query(query: str) -> ColumnElement[bool]:
 
 
 def select_required_tokens(tokens: Sequence[Token]) -> list[Token]:
-    """Return the tokens that a place must have: the words, or else the most telling others."""
+    """Return the tokens that a place must have: the words, or else the next selective kind."""
     for kinds in (
         {TokenKind.WORD},
         {TokenKind.ORDINAL, TokenKind.STREET_TYPE},

@@ -14,7 +14,7 @@ from roadcue.places.localities import LocalityIndex, remove_duplicate_settlement
 from roadcue.places.osm_reader import Feature, MapFeatures, Settlement
 from roadcue.places.poi_kinds import PoiKind
 from roadcue.places.schemas import PlaceCategory
-from roadcue.places.streets import Street, assemble_streets
+from roadcue.places.streets import Street, assemble_streets, find_nearest_street_names
 from roadcue.places.terms import CONTEXT_MARK, extract_terms
 
 STREET_IMPORTANCE = 0.15
@@ -46,8 +46,11 @@ def create_entries(features: MapFeatures) -> Iterator[PlaceEntry]:
         yield create_settlement_entry(settlement, localities)
     for street in assemble_streets(features.street_segments, features.houses):
         yield create_street_entry(street, localities)
-    for feature, kind in features.pois:
-        yield create_poi_entry(feature, kind, localities)
+    street_names = find_nearest_street_names(
+        [feature for feature, _ in features.pois], features.houses + features.street_segments
+    )
+    for index, (feature, kind) in enumerate(features.pois):
+        yield create_poi_entry(feature, kind, street_names.get(index), localities)
 
 
 def create_settlement_entry(settlement: Settlement, localities: LocalityIndex) -> PlaceEntry:
@@ -70,7 +73,7 @@ def create_settlement_entry(settlement: Settlement, localities: LocalityIndex) -
 
 
 def create_street_entry(street: Street, localities: LocalityIndex) -> PlaceEntry:
-    # Houses know their city better than a road does.
+    # Houses often have an `addr:city` tag, which roads lack.
     address_source = min(
         (house for house in street.houses if house.address.city),
         key=lambda house: get_feature_distance_m(house, street.center),
@@ -91,17 +94,20 @@ def create_street_entry(street: Street, localities: LocalityIndex) -> PlaceEntry
     )
 
 
-def create_poi_entry(feature: Feature, kind: PoiKind, localities: LocalityIndex) -> PlaceEntry:
+def create_poi_entry(
+    feature: Feature, kind: PoiKind, nearest_street: str | None, localities: LocalityIndex
+) -> PlaceEntry:
     locality = localities.find_locality(feature)
     street, house_number, _ = feature.address
     address_parts = (street, house_number) if street else (locality.district,)
+    context_names = address_parts if street else (*address_parts, nearest_street)
     return PlaceEntry(
         feature,
         kind.category,
         kind.importance,
         format_address(feature, *address_parts, locality.city),
         (*feature.names, *kind.keywords.split(",")),
-        (*filter(None, address_parts), *locality.context_names),
+        (*filter(None, context_names), *locality.context_names),
     )
 
 
@@ -110,12 +116,12 @@ def select_distinct_houses(houses: Iterable[Feature]) -> Iterator[tuple[HouseNum
     houses_by_number: defaultdict[HouseNumber, list[Feature]] = defaultdict(list)
     for house in houses:
         for house_number in parse_house_numbers(house.address.house_number or ""):
-            namesakes = houses_by_number[house_number]
+            selected_houses = houses_by_number[house_number]
             if all(
-                get_feature_distance_m(house, namesake) >= MIN_DISTINCT_HOUSE_DISTANCE_M
-                for namesake in namesakes
+                get_feature_distance_m(house, selected_house) >= MIN_DISTINCT_HOUSE_DISTANCE_M
+                for selected_house in selected_houses
             ):
-                namesakes.append(house)
+                selected_houses.append(house)
                 yield house_number, house
 
 

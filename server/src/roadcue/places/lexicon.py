@@ -6,8 +6,9 @@ from roadcue.places.terms import ORDINAL_MARK, fold_text
 
 # Each group is a word and its abbreviations. An abbreviation can belong to several groups.
 STREET_TYPE_GROUPS = """
-    улица ул, проспект просп пр пркт, проезд пр прд, переулок пер, шоссе ш, площадь пл,
-    бульвар бул бульв б, набережная наб, тупик туп, аллея ал, микрорайон мкр мкрн, тракт,
+    улица ул ulitsa ulica ul, проспект просп пр пркт prospekt, проезд пр прд proezd,
+    переулок пер pereulok, шоссе ш shosse, площадь пл ploshchad, бульвар бул бульв б bulvar,
+    набережная наб naberezhnaya, тупик туп, аллея ал, микрорайон мкр мкрн, тракт,
     street st str, road rd, avenue ave av, boulevard blvd bd boul, drive dr, lane ln, court ct,
     place pl, square sq, highway hwy, parkway pkwy, terrace ter, crescent cres, circle cir,
     straße str, platz pl, weg, gasse, allee all,
@@ -15,7 +16,7 @@ STREET_TYPE_GROUPS = """
     calle carrer c cl, avenida avinguda av avda avd, paseo passeig pº pg pso,
     plaza plaça pl pza plz, carretera ctra, camino camí cno, ronda rda, rambla rbla,
     pasaje passatge pje ptge, travesía travessera travessa trav tv,
-    rua r, praça pça pc, alameda al, estrada estr, rodovia rod, largo lgo,
+    rua r, praça pça pc, alameda al, estrada estr, rodovia rod, largo lgo, viaduto vd viad,
     via v, viale vle, piazza pza pzza p, piazzale ple, corso cso, strada str, vicolo vic
 """
 NAME_WORD_GROUPS = """
@@ -32,11 +33,18 @@ ORDINAL_WORD_GROUPS = """
     пятая пятый fifth, шестая шестой sixth, седьмая седьмой seventh, восьмая восьмой eighth,
     девятая девятый ninth, десятая десятый tenth
 """
+# Numbers that streets are named after, in Roman numerals, Portuguese and Spanish.
+CARDINAL_GROUPS = """
+    2 ii dois, 3 iii três, 4 iv quatro cuatro, 5 cinco, 6 seis, 7 vii sete siete,
+    8 viii oito ocho, 9 ix nove nueve, 10 dez diez, 11 xi onze once, 12 xii doze doce,
+    13 xiii treze trece, 14 xiv catorze quatorze catorce, 15 xv quinze quince, 20 xx vinte veinte
+"""
 # Articles, prepositions, and the words that introduce a part of an address.
 FILLER_WORDS = """
-    the of and at in near, der die das den dem am an im zum zur und,
+    the of and at in on near, der die das den dem am an im zum zur und,
     de del dels des du da do dos di della delle dei degli la le les el els los las il et y,
-    на в у и, дом д корпус корп город гор г посёлок пос село деревня дер район область обл край,
+    на в у и, дом д корпус корп строение стр,
+    город гор г посёлок пос село деревня дер район область обл край,
     no nº nr num número, россия рф russia deutschland germany france españa spain italia brasil usa
 """
 # Words that German and its neighbors write both joined to a name and apart from it.
@@ -53,7 +61,8 @@ def index_synonyms() -> dict[str, set[str]]:
         for number, group in enumerate(parse_groups(ORDINAL_WORD_GROUPS), start=1)
     ]
     synonyms_by_term = defaultdict(set)
-    for group in parse_groups(f"{STREET_TYPE_GROUPS},{NAME_WORD_GROUPS}") + ordinal_groups:
+    groups = parse_groups(f"{STREET_TYPE_GROUPS},{NAME_WORD_GROUPS},{CARDINAL_GROUPS}")
+    for group in groups + ordinal_groups:
         for term in group:
             synonyms_by_term[term].update(group)
     return dict(synonyms_by_term)

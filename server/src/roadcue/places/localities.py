@@ -47,12 +47,12 @@ def remove_duplicate_settlements(settlements: Sequence[Settlement]) -> list[Sett
     settlements_by_name: defaultdict[str, list[Settlement]] = defaultdict(list)
     for settlement in settlements:
         feature = settlement.feature
-        namesakes = settlements_by_name[feature.names[0]]
+        same_name_settlements = settlements_by_name[feature.names[0]]
         if all(
-            get_relative_distance(namesake, feature.lat, feature.lon) > REACH_RADIUS_COUNT
-            for namesake in namesakes
+            get_relative_distance(other, feature.lat, feature.lon) > REACH_RADIUS_COUNT
+            for other in same_name_settlements
         ):
-            namesakes.append(settlement)
+            same_name_settlements.append(settlement)
     return [settlement for group in settlements_by_name.values() for settlement in group]
 
 

@@ -28,7 +28,7 @@ NON_STREET_HIGHWAY_TYPES = {
     *("bus_stop", "platform", "services", "rest_area"),
     *("proposed", "steps", "corridor", "elevator", "cycleway"),
 }
-FAME_IMPORTANCE = 0.15
+WIKIDATA_IMPORTANCE = 0.15
 
 
 class Address(NamedTuple):
@@ -91,7 +91,7 @@ def add_named_feature(
         features.street_segments.append(feature)
     elif kind := find_poi_kind(tags):
         if "wikidata" in tags:
-            kind = kind._replace(importance=kind.importance + FAME_IMPORTANCE)
+            kind = kind._replace(importance=kind.importance + WIKIDATA_IMPORTANCE)
         features.pois.append((feature, kind))
 
 

@@ -27,6 +27,11 @@ APARTMENT_PATTERN = re.compile(
     r"(?<=\d)(\w{0,2})[\s,]+"
     r"(?:кв|квартира|оф|офис|пом|подъезд|эт|этаж|apt|apartment|suite|unit|piso|apto)\.?\s*\d+"
 )
+# A region that opens a postal address. Places are not indexed by region.
+REGION_PATTERN = re.compile(r"\w+(?:ая|ий)\s+(?:область|обл|край)\b(?=\W+\w)")
+CYRILLIC_BY_LATIN_KEY = str.maketrans(
+    "`qwertyuiop[]asdfghjkl;'zxcvbnm,.", "ёйцукенгшщзхъфывапролджэячсмитьбю"
+)
 
 
 class TokenKind(Enum):
@@ -59,8 +64,13 @@ class Token:
 
 def parse_query(text: str) -> list[Token]:
     text = CONTRACTION_PATTERN.sub(lambda match: CONTRACTED_WORDS[match[0]], text.lower())
-    text = move_lot_marker(APARTMENT_PATTERN.sub(r"\1", text))
+    text = move_lot_marker(APARTMENT_PATTERN.sub(r"\1", REGION_PATTERN.sub("", text)))
     return create_tokens(split_words(text)[:MAX_TOKEN_COUNT])
+
+
+def switch_keyboard_layout(text: str) -> str:
+    """Return what the same keys type on the Russian layout: "ktybyf" is "ленина"."""
+    return text.lower().translate(CYRILLIC_BY_LATIN_KEY)
 
 
 def create_tokens(words: Sequence[tuple[str, bool]]) -> list[Token]:

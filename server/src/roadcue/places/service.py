@@ -13,7 +13,7 @@ from roadcue.maps.service import require_map_id
 from roadcue.places.candidates import DISTANCE_UNIT_M, DISTANCE_WEIGHT, find_candidates
 from roadcue.places.coordinates import format_position, parse_position
 from roadcue.places.models import House
-from roadcue.places.query import Token, TokenKind, parse_query
+from roadcue.places.query import Token, TokenKind, parse_query, switch_keyboard_layout
 from roadcue.places.ranking import UNMATCHED_WORD_COST, Match, QueryMatcher
 from roadcue.places.schemas import Place, PlaceCategory
 from roadcue.places.typos import RESPACING_COST, add_corrections, find_respaced_queries
@@ -59,6 +59,8 @@ async def search_places(session: AsyncSession, text: str, position: Position | N
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     tokens = parse_query(text)
     results = await find_results_with_fallbacks(session, tokens, position) if tokens else []
+    if tokens and not results and text.isascii():
+        results = await find_results(session, parse_query(switch_keyboard_layout(text)), position)
     if not results:
         await require_map_id(session)
     results.sort(key=lambda result: get_total_cost(result, position))
@@ -81,7 +83,7 @@ async def find_results_with_fallbacks(
         ]
     tokens = await add_corrections(session, tokens)
     results += await find_results(session, tokens, position)
-    # One matching word out of two says too little, unless a house number goes with it.
+    # One matching word out of two is too unselective, unless the query has a house number.
     word_count = sum(token.kind is TokenKind.WORD for token in tokens)
     has_number = any(token.kind is TokenKind.NUMBER for token in tokens)
     is_found = any(result.text_cost < UNMATCHED_WORD_COST for result in results)

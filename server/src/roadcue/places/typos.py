@@ -15,6 +15,7 @@ from roadcue.places.terms import fold_text
 
 TYPO_COST = 1.4
 RESPACING_COST = 0.9
+SHORTENED_WORD_COST = 1.3
 MAX_RESPACED_QUERY_COUNT = 2
 MIN_SPLIT_PART_LENGTH = 2
 CORRECTED_WORD_LENGTHS = range(3, 31)
@@ -44,11 +45,11 @@ def generate_variants(word: str) -> set[str]:
 
 
 async def add_corrections(session: AsyncSession, tokens: Sequence[Token]) -> list[Token]:
-    """Return the tokens, each word also matching the known terms that are one typo away."""
+    """Return the tokens, each word also matching the terms that it begins or is one typo from."""
     variants_by_token = {
         token: generate_variants(token.word) - {token.term}
         for token in tokens
-        if token.kind is TokenKind.WORD and len(token.word) in CORRECTED_WORD_LENGTHS
+        if is_correctable(token)
     }
     parameters: dict[str, list[str]] = {"terms": [], "prefixes": []}
     for token, variants in variants_by_token.items():
@@ -60,6 +61,10 @@ async def add_corrections(session: AsyncSession, tokens: Sequence[Token]) -> lis
     ]
 
 
+def is_correctable(token: Token) -> bool:
+    return token.kind is TokenKind.WORD and len(token.word) in CORRECTED_WORD_LENGTHS
+
+
 def is_corrected_as_prefix(token: Token) -> bool:
     return bool(token.costs_by_prefix) and len(token.word) >= MIN_CORRECTED_PREFIX_LENGTH
 
@@ -69,6 +74,8 @@ def correct_token(token: Token, corrections: set[str]) -> Token:
     if is_corrected_as_prefix(token):
         prefix_cost = TYPO_COST + costs_by_prefix[token.term]
         costs_by_prefix = dict.fromkeys(corrections, prefix_cost) | costs_by_prefix
+    elif is_correctable(token):
+        costs_by_prefix = {token.term: SHORTENED_WORD_COST} | costs_by_prefix
     costs_by_term = dict.fromkeys(corrections, TYPO_COST) | token.costs_by_term
     return replace(token, costs_by_term=costs_by_term, costs_by_prefix=costs_by_prefix)
 
