@@ -40,6 +40,14 @@ network.add_road([*RING, RING[0]], junction="roundabout")
 for ring_point, arm_end in zip(RING, ARM_ENDS, strict=True):
     network.add_road([ring_point, arm_end])
 
+# Of two roads, the shorter changes its name often, which Valhalla penalizes without adding time.
+FORK_START, FORK_END = (39_900, 0), (43_100, 0)
+network.add_road([FORK_START, (40_000, 0)])
+for east_m in range(40_000, 43_000, 300):
+    network.add_road([(east_m, 0), (east_m + 300, 0)], name=f"Part {east_m}")
+network.add_road([(40_000, 0), (41_500, 600), (43_000, 0)], name="Long Road")
+network.add_road([(43_000, 0), FORK_END])
+
 
 async def post_route_request(client, origin, destination, **fields):
     endpoints = {

@@ -4,6 +4,8 @@ from roadcue.geo import get_distance_m
 from tests.routing.road_network import (
     ARM_ENDS,
     EAST,
+    FORK_END,
+    FORK_START,
     HIGHWAY_END,
     MAIN_END,
     MAIN_START,
@@ -72,6 +74,13 @@ async def test_alternative_follows_the_best_route(client):
 
     routes = response.json()["routes"]
     assert ["Bypass" in list_street_names(route) for route in routes] == [False, True]
+
+
+async def test_fastest_route_comes_first(client):
+    response = await post_route_request(client, FORK_START, FORK_END)
+
+    first_route, second_route = response.json()["routes"]
+    assert first_route["duration_s"] < second_route["duration_s"]
 
 
 async def test_route_starts_in_the_direction_of_the_car(client):

@@ -4,12 +4,9 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from shapely.geometry.base import BaseGeometry
 from sqlalchemy import BindParameter, ColumnElement, and_, false, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer
 
-from roadcue.events.enums import EventType
 from roadcue.events.models import Event
 from roadcue.events.rules import MAX_RESULT_COUNT, REPORT_LIMIT_WINDOW
 
@@ -29,25 +26,6 @@ def is_within(geography: ColumnElement[object], distance_m: object) -> ColumnEle
 
 def is_recent_report(author_id: UUID, now: datetime) -> ColumnElement[bool]:
     return and_(Event.author_id == author_id, Event.received_at > now - REPORT_LIMIT_WINDOW)
-
-
-async def find_active_events_near(
-    session: AsyncSession,
-    geometry: BaseGeometry,
-    distance_m: float,
-    now: datetime,
-    *,
-    event_type: EventType | None = None,
-) -> Sequence[Event]:
-    """Return the active events within `distance_m` of a lon/lat `geometry`, without approaches."""
-    query = (
-        select(Event)
-        .options(defer(Event.approaches, raiseload=True))
-        .where(is_active_at(now), is_within(func.ST_GeogFromWKB(geometry.wkb), distance_m))
-    )
-    if event_type is not None:
-        query = query.where(Event.type == event_type)
-    return (await session.scalars(query)).all()
 
 
 async def find_authored_events(

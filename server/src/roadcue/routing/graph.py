@@ -64,10 +64,12 @@ class RoutingGraph:
         self._snap_cache_lock = threading.Lock()
 
     def find_trips(self, request: ValhallaJson) -> list[ValhallaJson]:
-        """Return the best trip and its alternatives, or raise `ValhallaError`."""
-        with self._borrow_actor() as actor:
+        """Return the trips, the fastest first, or raise `ValhallaError`."""
+        with self._acquire_actor() as actor:
             response = orjson.loads(actor.route(json.dumps({"costing": "auto", **request})))
-        return [route["trip"] for route in (response, *response.get("alternates", ()))]
+        trips = [route["trip"] for route in (response, *response.get("alternates", ()))]
+        # Valhalla orders them by a cost that includes penalties, which take no time.
+        return sorted(trips, key=lambda trip: trip["summary"]["time"])
 
     def is_near_road(self, position: Position) -> bool:
         return bool(self._locate_edges(position.model_dump()))
@@ -104,12 +106,12 @@ class RoutingGraph:
 
     def _locate_edges(self, location: ValhallaJson) -> list[ValhallaJson]:
         request = {"costing": "auto", "locations": [location], "verbose": True}
-        with self._borrow_actor() as actor:
+        with self._acquire_actor() as actor:
             [result] = orjson.loads(actor.locate(json.dumps(request)))
         return result["edges"] or []
 
     @contextmanager
-    def _borrow_actor(self) -> Iterator[Actor]:
+    def _acquire_actor(self) -> Iterator[Actor]:
         actor = self._idle_actors.get()
         try:
             yield actor

@@ -53,7 +53,7 @@ class RouteLine:
         """Map the id of each target on the route to its distance along it, in driving order."""
         passes = self._find_passes(targets, MAX_SNAP_DISTANCE_M)
         on_road_passes = [item for item in passes if item.lateral_distance_m <= ON_ROAD_TOLERANCE_M]
-        # A target beside the route may belong to another road, which only the graph knows.
+        # A target beside the route may belong to another road, so it needs a graph lookup.
         roadside_targets = {item.target for item in passes} - {
             item.target for item in on_road_passes
         }
@@ -99,12 +99,15 @@ class RouteLine:
         route_distances_m = (
             self._start_distances_m[segment_indexes] + fractions * self._lengths_m[segment_indexes]
         )
-        return [
-            Pass(
-                route_distances_m[index], lateral_distances_m[index], targets[target_indexes[index]]
+        is_near = lateral_distances_m <= max_distance_m
+        return list(
+            map(
+                Pass,
+                route_distances_m[is_near].tolist(),
+                lateral_distances_m[is_near].tolist(),
+                [targets[index] for index in target_indexes[is_near].tolist()],
             )
-            for index in np.flatnonzero(lateral_distances_m <= max_distance_m)
-        ]
+        )
 
 
 def project_positions(

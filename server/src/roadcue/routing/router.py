@@ -26,7 +26,7 @@ router = APIRouter(tags=["routing"], lifespan=manage_graph_runner)
 async def create_routes(
     request: Request, route_request: RouteRequest, now: RequestTime
 ) -> RouteList:
-    """Plan up to three routes, the recommended one first.
+    """Plan up to three routes, the fastest first.
 
     Refusals: `no_map` (503), `outside_map` (422), `no_route` (422), and `service_unavailable`
     (503, with `Retry-After`) when too many routes are being planned.

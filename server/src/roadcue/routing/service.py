@@ -33,8 +33,8 @@ async def plan_routes(
         closures = await list_confirmed_closures(session, route_request, now)
     graph = await runner.get_graph(map_id)
     trips, lines = await runner.run_in_thread(search_lines, graph, route_request, closures)
+    corridor = await runner.run_in_thread(create_corridor, lines)
 
-    corridor = create_corridor(lines)
     async with session_factory(execution_options=AUTOCOMMIT_OPTIONS) as session:
         cameras = await list_camera_targets(session, corridor)
         events = await list_event_targets(session, corridor, now)
