@@ -22,7 +22,9 @@ export function createServerCommandStarter(
 }
 
 export function startExpoCommand(args: string[], options?: OutputOptions): Subprocess {
-  return startSubprocess(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  const polyfill = require.resolve('./promiseWithResolvers.js');
+  const cli = require.resolve('expo/bin/cli');
+  return startSubprocess(process.execPath, ['--require', polyfill, cli, ...args], {
     ...options,
     cwd: DEV_DIRECTORY,
     // The dev entry needs no Expo account, and no check of versions against Expo's servers.

@@ -44,7 +44,7 @@ export class Driver {
     readonly texts: Translations,
     private readonly server: DevServerClient,
   ) {
-    page.on('pageerror', (error) => this.pageErrors.push(error.stack ?? error.message));
+    page.on('pageerror', (error) => this.pageErrors.push(error.stack || error.message));
   }
 
   static async create(browser: Browser, server: DevServerClient, options: DriverOptions) {
