@@ -4,6 +4,7 @@ import type { NavigationService } from '../services/navigation/createNavigationS
 import { createTimer } from '../services/scheduling/timer';
 import type { Service, ServiceContext } from '../services/serviceContext';
 import type { DriveState } from '../stores/driveStore';
+import type { EventState } from '../stores/eventStore';
 import type { EventType } from '../types/api';
 import type { Unsubscribe } from '../types/common';
 import type { Destination } from '../types/navigation';
@@ -137,6 +138,18 @@ export function createCarService(
     }
   }
 
+  /** The phone's toast is not visible from the car. An alert has priority over the message. */
+  function showRefusedReport({ refusedReport }: EventState, previous: EventState): void {
+    const hasAlert = stores.drive.getState().alerts.length > 0;
+    if (refusedReport && refusedReport !== previous.refusedReport && !hasAlert) {
+      showMessage(
+        'info',
+        refusedReport.message,
+        getTranslations().common.alertTypes[refusedReport.type],
+      );
+    }
+  }
+
   function handleConnectionChange(isConnected: boolean): void {
     messageTimer.cancel();
     session = INITIAL_SESSION;
@@ -147,6 +160,7 @@ export function createCarService(
     async start() {
       subscriptions = [
         stores.drive.subscribe(handleDriveChange),
+        stores.events.subscribe(showRefusedReport),
         ...PRESENTED_STORES.map((name) => stores[name].subscribe(() => renderFrame())),
         platform.carDisplay.subscribe({
           onConnect: () => handleConnectionChange(true),

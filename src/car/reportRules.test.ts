@@ -1,3 +1,4 @@
+import { createCamera, getPosition } from '../../test/driving/fixtures';
 import { CAR_USER, startCarDrive } from '../../test/driving/startCarDrive';
 import { installFakeTimers } from '../../test/driving/TestDrive';
 
@@ -92,5 +93,30 @@ describe('reporting from the car', () => {
     display.sendAction({ kind: 'report', type: 'closure' });
 
     expect(display.getLastFrame().banner?.title).toBe('Reporting needs connection');
+  });
+});
+
+describe('a report that the server refuses', () => {
+  const refusedReport = { type: 'closure', message: 'Too many reports, try later' } as const;
+
+  it('is explained in the car', async () => {
+    const { drive, display } = await startSignedIn();
+    display.sendAction({ kind: 'report', type: 'closure' });
+
+    drive.stores.events.setState({ refusedReport });
+
+    expect(display.getLastFrame().banner).toMatchObject({
+      title: 'Too many reports, try later',
+      subtitle: 'Closure',
+    });
+  });
+
+  it('does not replace an alert', async () => {
+    const { drive, display } = await startCarDrive([createCamera(getPosition([0, 1000]))]);
+    await drive.driveTo([0, 500]);
+
+    drive.stores.events.setState({ refusedReport });
+
+    expect(display.getLastFrame().banner?.title).toBe('500 m');
   });
 });

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { RoadEvent } from '../types/api';
+import type { EventType, RoadEvent } from '../types/api';
 import type { EventFeedback } from '../types/events';
 
 export interface NearbyEvent extends RoadEvent {
@@ -23,6 +23,8 @@ export interface EventState {
   /** Events whose deletion is still in the write queue. */
   pendingDeletionIds: ReadonlySet<string>;
   pendingWriteCount: number;
+  /** The latest report that the server refused, with the translated cause. */
+  refusedReport: { type: EventType; message: string } | null;
 }
 
 export function createEventStore(): StoreApi<EventState> {
@@ -34,5 +36,6 @@ export function createEventStore(): StoreApi<EventState> {
     mergedEventIds: new Map(),
     pendingDeletionIds: new Set(),
     pendingWriteCount: 0,
+    refusedReport: null,
   }));
 }

@@ -180,6 +180,17 @@ describe('deleting the account', () => {
     expect([...app.platform.storage.items.values()].join()).not.toContain('alice');
   });
 
+  test('succeeds when the keychain was locked at launch', async () => {
+    const app = await TestCommunity.launchSignedIn();
+    app.platform.secureStorage.readError = new Error('User interaction is not allowed');
+    await app.launch();
+    app.platform.secureStorage.readError = null;
+
+    await app.services.account.deleteAccount();
+
+    expect(app.server.getRequests('DELETE /me')).toMatchObject([{ userId: 'alice' }]);
+  });
+
   test('keeps the session when the server is unreachable', async () => {
     const app = await TestCommunity.launchSignedIn();
     await app.setOnline(false);

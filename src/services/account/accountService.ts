@@ -80,6 +80,8 @@ export function createAccountService(
       await endSession();
     },
     async deleteAccount() {
+      // The keychain may have been locked at launch.
+      await session.restoreSession();
       const userId = session.getCredentials()?.userId;
       await readResponse(api.DELETE('/me'));
       queue.removeWrites((write) => write.userId === userId);

@@ -109,7 +109,7 @@ export function createAreaSync(
     refetchTimer.cancel();
   }
 
-  function followCar(): void {
+  function updateSubscription(): void {
     const { position, trackingStatus } = stores.drive.getState();
     const { isOnline, isInForeground } = stores.device.getState();
     const isInUse =
@@ -136,9 +136,9 @@ export function createAreaSync(
     async start() {
       refetchTask.start();
       subscriptions = [stores.drive, stores.device, stores.car].map((store) =>
-        store.subscribe(followCar),
+        store.subscribe(updateSubscription),
       );
-      followCar();
+      updateSubscription();
     },
     stop() {
       subscriptions.forEach((unsubscribe) => unsubscribe());

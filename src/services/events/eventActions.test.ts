@@ -98,6 +98,19 @@ describe('a report', () => {
     expect(app.getEvents()).toHaveLength(1);
     expect(app.getToasts()).toEqual(['Too many reports, try later']);
   });
+
+  test('that the server refuses is stored with its cause', async () => {
+    const app = await TestCommunity.launchSignedIn();
+    app.server.interceptors.set('POST /events', () => createErrorResponse(429, 'too_many_reports'));
+
+    app.services.events.reportEvent({ type: 'closure' });
+    await advanceTime();
+
+    expect(app.stores.events.getState().refusedReport).toEqual({
+      type: 'closure',
+      message: 'Too many reports, try later',
+    });
+  });
 });
 
 describe('a vote', () => {

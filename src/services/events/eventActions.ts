@@ -8,7 +8,7 @@ import { createTimer } from '../scheduling/timer';
 import type { ServiceContext } from '../serviceContext';
 import { getDefaultDirection, MAX_REPORT_DISTANCE_M } from './eventRules';
 
-/** A report without an answer after this long is announced as saved for later. */
+/** A report without a response after this long is announced as saved for later. */
 const REPORT_FEEDBACK_DELAY_MS = 2_500;
 
 type RefusalReason = 'signed_out' | 'no_position' | 'too_far_to_report' | 'queue_full';

@@ -4,6 +4,9 @@ import type { RoadEvent } from '../../types/api';
 import type { Unsubscribe } from '../../types/common';
 import type { EventDetail, EventFeedback } from '../../types/events';
 
+/** A tombstone is kept for this many cache versions, since an older response may be in flight. */
+const TOMBSTONE_LIFETIME_VERSIONS = 1_000;
+
 interface CacheEntry {
   /** `null` is a tombstone, which keeps an older copy from restoring a removed event. */
   event: RoadEvent | null;
@@ -18,7 +21,7 @@ export interface CachedFeedback extends EventFeedback {
   revision: number;
 }
 
-/** What the server has said about events. Of two copies of an event, the higher revision wins. */
+/** The events received from the server. Of two copies of an event, the higher revision wins. */
 export interface EventCache {
   getEvents: () => RoadEvent[];
   getFeedback: () => CachedFeedback[];
@@ -84,7 +87,8 @@ export function createEventCache(): EventCache {
     replaceEvents(events, startVersion) {
       const fetchedIds = new Set(events.map(({ id }) => id));
       for (const [eventId, entry] of entries) {
-        if (entry.version <= startVersion && !fetchedIds.has(eventId)) {
+        const maxVersion = entry.event ? startVersion : startVersion - TOMBSTONE_LIFETIME_VERSIONS;
+        if (entry.version <= maxVersion && !fetchedIds.has(eventId)) {
           entries.delete(eventId);
           feedbackByEventId.delete(eventId);
         }

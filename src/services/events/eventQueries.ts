@@ -25,7 +25,7 @@ export function createEventQueries(
         cache.applyDetail(await readResponse(api.GET('/events/{event_id}', { params })), userId);
         return true;
       } catch (error) {
-        // 422 is the answer to a link whose id is malformed.
+        // 422 is the response to a link whose id is malformed.
         if (!(error instanceof ApiError && [404, 410, 422].includes(error.status))) throw error;
         cache.removeEvent(eventId);
         return false;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { EVENT_TYPES } from '../../types/alerts';
+import type { EventType } from '../../types/api';
 import { DIRECTIONS, type Direction } from '../../types/events';
 import type { Coordinates } from '../../types/geo';
 import { countCharacters, normalizeText } from '../../utils/userText';
@@ -9,6 +10,17 @@ import { countCharacters, normalizeText } from '../../utils/userText';
 export const MAX_REPORT_DISTANCE_M = 1_000;
 export const MAX_VOTE_DISTANCE_M = 2_000;
 export const MAX_COMMENT_LENGTH = 140;
+
+/** The server sets `expires_at`. The app needs these only for a report that is still queued. */
+export const LIFETIME_HOURS_BY_TYPE: Record<EventType, number> = {
+  mobile_radar: 2,
+  police_check: 2,
+  accident: 3,
+  hazard: 6,
+  closure: 24,
+  road_works: 72,
+  fixed_camera: 168,
+};
 
 export const EVENT_LIST_RADIUS_M = 20_000;
 

@@ -9,7 +9,9 @@ import {
   type ReportAction,
 } from '../queue/queuedWrite';
 import type { CachedFeedback } from './eventCache';
+import { LIFETIME_HOURS_BY_TYPE } from './eventRules';
 
+const MS_PER_HOUR = 60 * 60 * 1000;
 const NO_FEEDBACK: EventFeedback = { vote: null, reaction: null };
 
 interface ProjectionInput {
@@ -103,13 +105,14 @@ export function getReactionCount(event: RoadEvent, emoji: string): number {
   return event.reactions.find((reaction) => reaction.emoji === emoji)?.count ?? 0;
 }
 
-/** The server decides the lifetime, so a pending event lasts as long as its queued report. */
+/** A pending event ends with its lifetime or with its queued report, whichever is earlier. */
 function createPendingEvent(
   write: QueuedWrite,
   report: ReportAction,
   { user, clockOffsetMs }: ProjectionInput,
 ): NearbyEvent {
   const createdAtMs = write.tappedAtMs + clockOffsetMs;
+  const lifetimeMs = Math.min(LIFETIME_HOURS_BY_TYPE[report.type] * MS_PER_HOUR, MAX_WRITE_AGE_MS);
   return {
     ...report.position,
     id: write.eventId,
@@ -121,7 +124,7 @@ function createPendingEvent(
     author_id: write.userId,
     author_nickname: user?.nickname ?? null,
     created_at: new Date(createdAtMs).toISOString(),
-    expires_at: new Date(createdAtMs + MAX_WRITE_AGE_MS).toISOString(),
+    expires_at: new Date(createdAtMs + lifetimeMs).toISOString(),
     confirms: 0,
     refutes: 0,
     reactions: [],

@@ -6,7 +6,7 @@ import type { ServiceContext } from '../serviceContext';
 import type { EventCache } from './eventCache';
 import { eventQueryKeys } from './eventQueryKeys';
 
-/** Applies the server's answer to each queued write and tells the driver about it. */
+/** Applies the response to each queued write and shows its toast. */
 export function createWriteListener(
   { stores, getTranslations }: ServiceContext,
   cache: EventCache,
@@ -38,13 +38,17 @@ export function createWriteListener(
         void queryClient.invalidateQueries({ queryKey });
       }
     },
-    onRefused({ eventId }, { code }) {
-      if (code === 'event_not_found') {
+    onRefused({ action, eventId }, { code }) {
+      if (code === 'event_not_found' || code === 'event_expired') {
         cache.removeEvent(eventId);
       }
       const { errors } = getTranslations().events;
       const messages: Record<string, string> = errors;
-      showToast({ variant: 'error', message: messages[code] ?? errors.refused });
+      const message = messages[code] ?? errors.refused;
+      showToast({ variant: 'error', message });
+      if (action.kind === 'report') {
+        stores.events.setState({ refusedReport: { type: action.type, message } });
+      }
     },
     onExpired() {
       showToast({ variant: 'error', message: getTranslations().events.errors.queue_expired });

@@ -83,13 +83,20 @@ export function createWriteQueue(
     return queue.getState().find(({ userId }) => userId === session.getCredentials()?.userId);
   }
 
-  /** Later writes follow a report into the event that it merged into, at its newest revision. */
+  /**
+   * Later writes follow a report into the event that it merged into, at its newest revision. A
+   * deletion is dropped instead, since the driver deleted the report and not that older event.
+   */
   function completeWrite(completed: QueuedWrite, result: WriteResult): void {
     const target = result && { eventId: result.event.id, baseRevision: result.event.revision };
+    const isMerged = target !== null && target.eventId !== completed.eventId;
+    const isObsolete = ({ id, eventId, action }: QueuedWrite): boolean =>
+      id === completed.id ||
+      (isMerged && eventId === completed.eventId && action.kind === 'delete');
     replaceWrites(
       queue
         .getState()
-        .filter(({ id }) => id !== completed.id)
+        .filter((write) => !isObsolete(write))
         .map((write) => (write.eventId === completed.eventId ? { ...write, ...target } : write)),
     );
   }

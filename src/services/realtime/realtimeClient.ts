@@ -26,7 +26,7 @@ interface RealtimeClient {
 }
 
 /**
- * A WebSocket that detects a dead link with JSON pings and reconnects with backoff. Reconnection
+ * A WebSocket that detects a broken connection with JSON pings and reconnects with backoff. Reconnection
  * libraries wait on `setTimeout` alone, which Android suspends in the background.
  */
 export function createRealtimeClient(

@@ -15,7 +15,7 @@ import { convertCard, convertDestination } from './autoManeuvers';
 import { CarMapRoot, type CarMapState } from './CarMapRoot';
 
 const ALERT_ID = 1;
-/** The frame decides when a banner ends; this only has to outlast it. */
+/** The frame decides when a banner ends; this duration only has to be longer. */
 const ALERT_DURATION_MS = 600_000;
 
 export interface CarConnection {
