@@ -6,7 +6,7 @@ import time
 from http import HTTPMethod
 
 import structlog
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -36,21 +36,24 @@ class RequestMiddleware:
         start_time_s = time.perf_counter()
         status_code: int | None = None
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
-                message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
+                headers = MutableHeaders(scope=message)
+                headers["X-Request-ID"] = request_id
+                # A phone's HTTP cache is keyed by URL, and would give one account another's data.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         with structlog.contextvars.bound_contextvars(request_id=request_id):
             try:
                 async with asyncio.timeout(REQUEST_TIMEOUT_S):
-                    await self.app(scope, receive, send_with_request_id)
+                    await self.app(scope, receive, send_with_headers)
             except Exception as error:
                 response = create_error_response(convert_unhandled_error(error))
                 if status_code is None:
-                    await response(scope, receive, send_with_request_id)
+                    await response(scope, receive, send_with_headers)
             record_request(scope, status_code, time.perf_counter() - start_time_s)
 
 

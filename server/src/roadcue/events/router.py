@@ -48,7 +48,7 @@ async def list_events(
     cache: EventDocumentCache = request.app.state.event_documents
     documents = await cache.list_area_documents(session, area, now)
     body = orjson.dumps({"events": list(map(orjson.Fragment, documents)), "server_time": now})
-    return Response(body, media_type="application/json", headers={"Cache-Control": "no-store"})
+    return Response(body, media_type="application/json")
 
 
 @router.post("/events")
