@@ -39,7 +39,7 @@ test('readme', async ({ language, openDriver, page: stripPage, server }) => {
   await page.goBack();
 
   const comment = 'Right lane closed for resurfacing';
-  await addEventAhead(server, driver, { type: 'road_works', comment, distanceM: 950 });
+  await addEventAhead(server, driver, { type: 'road_works', comment, distanceM: 550 });
   await openTab(driver, 'events');
   await page.getByTestId('event-row').click();
   await page.getByRole('checkbox', { name: texts.events.detail.reactions['🙏'] }).click();
