@@ -169,16 +169,28 @@ describe('controls', () => {
 });
 
 describe('the banner', () => {
-  it('stays dismissed for its own camera only', async () => {
+  async function dismissFirstAlert() {
     const nextCamera = createCamera(getPosition([0, 2000]), { id: 'test:2' });
     const { drive, display } = await startCarDrive([CAMERA, nextCamera]);
     await drive.driveTo([0, 500]);
 
     display.sendAction({ kind: 'dismissBanner', bannerId: display.getLastFrame().banner.id });
+    return { drive, display };
+  }
+
+  it('stays dismissed for its own camera', async () => {
+    const { drive, display } = await dismissFirstAlert();
+
     await drive.driveTo([0, 600]);
+
     expect(display.getLastFrame().banner).toBeNull();
+  });
+
+  it('returns for the next camera after a dismissal', async () => {
+    const { drive, display } = await dismissFirstAlert();
 
     await drive.driveTo([0, 1500]);
+
     expect(display.getLastFrame().banner?.title).toBe('500 m');
   });
 

@@ -9,6 +9,7 @@ import { createEventCache } from './events/eventCache';
 import { createEventPublisher } from './events/eventPublisher';
 import { createEventQueries, type EventQueries } from './events/eventQueries';
 import { createEventSnapshot } from './events/eventSnapshot';
+import { createOwnEventsPruner } from './events/ownEventsPruner';
 import { createWriteListener } from './events/writeListener';
 import { createWriteQueue } from './queue/writeQueue';
 import type { Service, ServiceContext } from './serviceContext';
@@ -40,6 +41,7 @@ export function createCommunityServices(
     createEventSnapshot(context, cache),
     queue,
     createEventPublisher(context, cache, queue),
+    createOwnEventsPruner(context, cache, queryClient),
     areaSync,
     createSettingsSync(context, session),
   ];

@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { pressControl, renderCommunity, typeText } from '../../../test/community/renderCommunity';
+import { advanceTime } from '../../../test/renderApp';
 
 test('the tolerance stops at 20 km/h', async () => {
   const { services } = await renderCommunity('/profile');
@@ -45,14 +46,37 @@ test('an event that is deleted in My events leaves the list', async () => {
   expect(server.events.has('own-event')).toBe(false);
 });
 
-test('deleting the account asks first and leaves a guest’s Profile', async () => {
+test('deleting the account asks first', async () => {
+  const { server } = await renderCommunity('/profile');
+  await pressControl(/alice_driver/);
+
+  await pressControl(/Delete account/);
+
+  expect(server.getRequests('DELETE /me')).toEqual([]);
+});
+
+test('a deleted account leaves a guest’s Profile', async () => {
   const { server } = await renderCommunity('/profile');
   await pressControl(/alice_driver/);
   await pressControl(/Delete account/);
-  expect(server.getRequests('DELETE /me')).toEqual([]);
 
   await pressControl(/Delete account/);
 
   expect(screen.getByText('You’re driving as a guest')).toBeOnTheScreen();
   expect(server.getRequests('DELETE /me')).toHaveLength(1);
+});
+
+test('an event that other drivers refute leaves My events', async () => {
+  const { server, platform } = await renderCommunity('/profile');
+  server.addEvent({ id: 'own-event', type: 'hazard', author_id: 'alice' });
+  await pressControl(/My events/);
+  const socket = platform.network.sockets.at(-1)!;
+
+  await act(async () => {
+    socket.emitOpen();
+    socket.emitMessage({ type: 'event.removed', event_id: 'own-event', revision: 4 });
+  });
+  await advanceTime(100);
+
+  expect(screen.getByText('No active events')).toBeOnTheScreen();
 });

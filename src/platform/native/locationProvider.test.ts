@@ -142,14 +142,21 @@ describe('startUpdates', () => {
 });
 
 describe('the pause', () => {
-  it('swaps the updates for a geofence, and back', async () => {
+  it('replaces the updates with a geofence on a pause', async () => {
     const { provider } = createProvider();
     await provider.startUpdates(BACKGROUND);
 
     await provider.pauseUpdates(CENTER);
+
     expect([...registeredTasks]).toEqual(['roadcue.geofence']);
+  });
+
+  it('replaces the geofence with the updates on a restart', async () => {
+    const { provider } = createProvider();
+    await provider.pauseUpdates(CENTER);
 
     await provider.startUpdates(BACKGROUND);
+
     expect([...registeredTasks]).toEqual(['roadcue.location']);
   });
 

@@ -73,6 +73,7 @@ export function createEventActions(
       eventId,
       baseRevision: events.find((event) => event.id === eventId)?.revision ?? 0,
       tappedAtMs: platform.device.getTimeMs(),
+      isAttempted: false,
       action,
     });
     return isQueued ? 'queued' : refuseAction('queue_full');
@@ -109,6 +110,8 @@ export function createEventActions(
     setReaction: (eventId, emoji) => enqueueAction({ kind: 'reaction', emoji }, eventId),
     flagEvent: (eventId) => enqueueAction({ kind: 'flag' }, eventId),
     deleteEvent(eventId) {
+      // A report that merged has no event of its own to delete.
+      if (stores.events.getState().mergedEventIds.has(eventId)) return 'queued';
       if (!queue.isUnsent(eventId)) return enqueueAction({ kind: 'delete' }, eventId);
       queue.removeWrites((write) => write.eventId === eventId);
       return 'queued';

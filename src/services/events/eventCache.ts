@@ -25,6 +25,7 @@ export interface CachedFeedback extends EventFeedback {
 export interface EventCache {
   getEvents: () => RoadEvent[];
   getFeedback: () => CachedFeedback[];
+  isRemoved: (eventId: string) => boolean;
   /** Grows with every change. */
   getVersion: () => number;
   subscribe: (listener: () => void) => Unsubscribe;
@@ -67,6 +68,7 @@ export function createEventCache(): EventCache {
   return {
     getEvents: () => [...entries.values()].flatMap(({ event }) => event ?? []),
     getFeedback: () => [...feedbackByEventId.values()],
+    isRemoved: (eventId) => entries.get(eventId)?.event === null,
     getVersion: version.getState,
     subscribe: version.subscribe,
     upsertEvent(event) {

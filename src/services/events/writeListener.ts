@@ -1,6 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { RoadEvent } from '../../types/api';
 import type { WriteListener } from '../queue/writeQueue';
 import type { ServiceContext } from '../serviceContext';
 import type { EventCache } from './eventCache';
@@ -32,9 +31,6 @@ export function createWriteListener(
       }
       if (action.kind === 'delete') {
         cache.removeEvent(eventId, Infinity);
-        queryClient.setQueryData<RoadEvent[]>(queryKey, (events) =>
-          events?.filter(({ id }) => id !== eventId),
-        );
         void queryClient.invalidateQueries({ queryKey });
       }
     },

@@ -37,6 +37,8 @@ export const queuedWriteSchema = z.object({
   baseRevision: z.int(),
   /** On the phone's clock. Only the age leaves the phone, so a wrong clock has no effect. */
   tappedAtMs: z.number(),
+  /** Stored before the first request. While it is `false`, the server cannot have the write. */
+  isAttempted: z.boolean(),
   action: actionSchema,
 });
 

@@ -39,7 +39,6 @@ export function createWriteQueue(
   const { api, platform, stores, getTranslations } = context;
   const storedWrites = createStoredValue(platform.storage, 'queue:v1', z.array(queuedWriteSchema));
   const queue = createStore<readonly QueuedWrite[]>(() => []);
-  const unsentIds = new Set<string>();
   const flushTask = createSyncTask(context, flushWrites);
   let isLoaded = false;
   let unsubscribe: Unsubscribe | undefined;
@@ -107,10 +106,23 @@ export function createWriteQueue(
     );
   }
 
+  /** With full storage, the write is still sent from memory. */
+  async function markAttempted({ id }: QueuedWrite): Promise<void> {
+    queue.setState(
+      queue.getState().map((write) => (write.id === id ? { ...write, isAttempted: true } : write)),
+      true,
+    );
+    await saveWrites().catch(() => undefined);
+  }
+
   async function flushWrites(): Promise<void> {
     await loadWrites();
     for (let write = getNextWrite(); write; write = getNextWrite()) {
-      unsentIds.delete(write.id);
+      if (!write.isAttempted) {
+        // The account may change during the save, so the next write is selected again.
+        await markAttempted(write);
+        continue;
+      }
       try {
         const result = await sendWrite(api, write, platform.device.getTimeMs());
         listener.onAccepted(write, result);
@@ -137,11 +149,11 @@ export function createWriteQueue(
     getWrites: queue.getState,
     subscribe: queue.subscribe,
     removeWrites,
-    isUnsent: (writeId) => unsentIds.has(writeId),
+    isUnsent: (writeId) =>
+      queue.getState().some(({ id, isAttempted }) => id === writeId && !isAttempted),
     enqueueWrite(write) {
       removeExpiredWrites();
       if (queue.getState().length >= MAX_QUEUED_WRITES) return false;
-      unsentIds.add(write.id);
       queue.setState([...queue.getState(), write], true);
       saveWrites().catch(() => {
         const message = getTranslations().common.saveFailed;

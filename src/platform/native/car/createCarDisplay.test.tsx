@@ -180,14 +180,20 @@ describe('CarPlay', () => {
     );
   });
 
-  it('shows an alert once, counts it down and dismisses it', async () => {
+  it('updates the distance of an alert without showing it again', async () => {
     const { display } = await connectCar(presentTestFrame(ALERTED));
 
     display.showFrame(presentTestFrame({ drive: { alerts: [{ ...ALERT, distanceM: 300 }] } }));
-    display.showFrame(presentTestFrame());
 
     expect(native.showNavigationAlert).toHaveBeenCalledTimes(1);
     expect(native.updateNavigationAlert.mock.lastCall[2]).toEqual({ text: '300 m' });
+  });
+
+  it('dismisses an alert that has ended', async () => {
+    const { display } = await connectCar(presentTestFrame(ALERTED));
+
+    display.showFrame(presentTestFrame());
+
     expect(native.dismissNavigationAlert).toHaveBeenCalledTimes(1);
   });
 
