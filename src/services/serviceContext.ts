@@ -27,7 +27,7 @@ export function createServiceContext(platform: ServiceContext['platform']): Serv
   return {
     platform,
     stores,
-    api: createApiClient(platform.config.apiUrl, platform.network),
+    api: createApiClient({ platform, stores }),
     getLanguage,
     getTranslations: () => TRANSLATIONS[getLanguage()],
   };

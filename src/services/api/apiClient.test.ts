@@ -1,11 +1,17 @@
-import { FakeNetwork } from '../../../test/fakes/FakeNetwork';
-import { ConnectionError, createApiClient, readResponse } from './apiClient';
+import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { createServiceContext } from '../serviceContext';
+import { ConnectionError, readResponse } from './apiClient';
 
-function searchWithHandler(handler: (request: Request) => Response | Promise<Response>) {
-  const network = new FakeNetwork();
-  network.setHandler('GET /places', handler);
-  const api = createApiClient('http://localhost', network);
+function searchWithHandler(
+  handler: (request: Request) => Response | Promise<Response>,
+  { api, platform } = createServiceContext(createFakePlatform()),
+) {
+  platform.network.setHandler('GET /places', handler);
   return readResponse(api.GET('/places', { params: { query: { q: 'zoo' } } }));
+}
+
+function waitUntilAborted({ signal }: Request) {
+  return new Promise<Response>((_resolve, reject) => signal.addEventListener('abort', reject));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -26,13 +32,25 @@ test.each([200, 403])('an HTML page with status %d is a ConnectionError', async 
 
 test('a request without an answer times out', async () => {
   jest.useFakeTimers();
-  const call = searchWithHandler(
-    ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
-  ).catch((error) => error);
+  const call = searchWithHandler(waitUntilAborted).catch((error) => error);
 
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(await call).toBeInstanceOf(ConnectionError);
+});
+
+test('a request times out at a fix while timers are suspended', async () => {
+  jest.useFakeTimers();
+  const context = createServiceContext(createFakePlatform());
+  const onError = jest.fn();
+  searchWithHandler(waitUntilAborted, context).catch(onError);
+  await jest.advanceTimersByTimeAsync(0);
+
+  jest.setSystemTime(Date.now() + 15_000);
+  context.stores.drive.setState({ speedKmh: 50 });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onError).toHaveBeenCalledWith(expect.any(ConnectionError));
 });
 
 test('a body that stalls after the headers times out', async () => {

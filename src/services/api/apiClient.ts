@@ -1,8 +1,8 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import type { NetworkProvider } from '../../platform/network';
 import type { ErrorCode } from '../../types/api';
 import type { paths } from '../../types/openapi';
+import { createTimer, type TimerContext } from '../scheduling/timer';
 
 const HEADERS_TIMEOUT_MS = 15_000;
 /** Enough for the largest camera tile on a 2G connection. */
@@ -25,10 +25,10 @@ export class ApiError extends Error {
 /** No answer came from the Roadcue server: no connection, a timeout, or a proxy's own page. */
 export class ConnectionError extends Error {}
 
-export function createApiClient(apiUrl: string, network: NetworkProvider): ApiClient {
+export function createApiClient(context: TimerContext): ApiClient {
   return createClient<paths>({
-    baseUrl: apiUrl,
-    fetch: (request) => sendWithTimeout(network, request),
+    baseUrl: context.platform.config.apiUrl,
+    fetch: (request) => sendWithTimeout(context, request),
   });
 }
 
@@ -48,20 +48,21 @@ export async function readResponse<Body>(
   return data as Body;
 }
 
-async function sendWithTimeout(network: NetworkProvider, request: Request): Promise<Response> {
+async function sendWithTimeout(context: TimerContext, request: Request): Promise<Response> {
+  const { network } = context.platform;
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  let timer = setTimeout(abortRequest, HEADERS_TIMEOUT_MS);
+  const timer = createTimer(context, abortRequest);
+  timer.schedule(HEADERS_TIMEOUT_MS);
   request.signal.addEventListener('abort', abortRequest);
   try {
     const response = await network.sendRequest(new Request(request, { signal: controller.signal }));
-    clearTimeout(timer);
-    timer = setTimeout(abortRequest, BODY_TIMEOUT_MS);
+    timer.schedule(BODY_TIMEOUT_MS);
     // The body is read here because it can stall after the headers, as when entering a tunnel.
     const body = await response.text();
     return new Response(body || null, { status: response.status, headers: response.headers });
   } finally {
-    clearTimeout(timer);
+    timer.cancel();
   }
 }
 

@@ -1,5 +1,7 @@
 import type { ServiceContext } from '../serviceContext';
 
+export type TimerContext = Pick<ServiceContext, 'platform' | 'stores'>;
+
 export interface Timer {
   /** Replaces the deadline, if there is one. */
   schedule: (delayMs: number) => void;
@@ -11,7 +13,7 @@ export interface Timer {
  * A one-shot timer that also checks its deadline at each drive update, because Android suspends
  * `setTimeout` in the background while fixes keep arriving.
  */
-export function createTimer({ platform, stores }: ServiceContext, onTimeout: () => void): Timer {
+export function createTimer({ platform, stores }: TimerContext, onTimeout: () => void): Timer {
   let releaseDeadline: (() => void) | null = null;
 
   function cancel(): void {

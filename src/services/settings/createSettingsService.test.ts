@@ -35,3 +35,20 @@ test('a failed save shows a toast', async () => {
 
   expect(stores.toasts.getState().toasts).toMatchObject([{ variant: 'error' }]);
 });
+
+test('a change after a failed read at launch keeps the other stored settings', async () => {
+  const platform = createFakePlatform();
+  platform.storage.items.set('settings:v1', JSON.stringify({ toleranceKmh: 5, cursorId: 'boat' }));
+  platform.storage.readError = new Error('disk I/O error');
+  const { stores } = await startSettings(platform);
+  platform.storage.readError = null;
+
+  stores.settings.setState({ toleranceKmh: 10 });
+  await new Promise(setImmediate);
+
+  const restarted = await startSettings(platform);
+  expect(restarted.stores.settings.getState()).toMatchObject({
+    toleranceKmh: 10,
+    cursorId: 'boat',
+  });
+});
