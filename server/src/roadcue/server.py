@@ -3,7 +3,6 @@
 import asyncio
 import gc
 import resource
-import sys
 from contextlib import ExitStack, suppress
 from dataclasses import dataclass
 
@@ -28,7 +27,6 @@ KEEP_ALIVE_TIMEOUT_S = 130
 # A worker that imports its modules on a busy host must not be taken for a hung one.
 WORKER_HEALTH_TIMEOUT_S = 30
 GC_ALLOCATION_THRESHOLD = 50_000
-GIL_SWITCH_INTERVAL_S = 0.0005
 
 logger = structlog.get_logger()
 
@@ -56,8 +54,6 @@ def create_production_app() -> FastAPI:
     gc.freeze()
     # With thousands of sockets a full collection still takes hundreds of milliseconds.
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    # The event loop waits this long for the GIL while a thread builds an approach map.
-    sys.setswitchinterval(GIL_SWITCH_INTERVAL_S)
     return app
 
 

@@ -45,7 +45,7 @@ async def build_event_approaches(session: AsyncSession, event: Event) -> Approac
     target = ApproachTarget(str(event.id), event.lat, event.lon, event.traffic_heading_deg)
     try:
         async with session.begin_nested():
-            return await build_approach_map(session, [target])
+            return await build_approach_map(session, [target], use_subprocess=True)
     except Exception as error:
         if is_database_unavailable(error):
             raise

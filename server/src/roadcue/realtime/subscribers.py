@@ -9,7 +9,7 @@ from fastapi import WebSocket, WebSocketDisconnect
 
 from roadcue.events.rules import MAX_RADIUS_M
 from roadcue.events.schemas import Area
-from roadcue.geo import METERS_PER_DEGREE, get_distance_m
+from roadcue.geo import METERS_PER_DEGREE
 from roadcue.realtime.limits import MAX_PENDING_PUSH_COUNT
 
 CELL_SIZE_DEG = 0.5
@@ -67,7 +67,7 @@ class SubscriberIndex:
         self.remove_subscriber(subscriber)
         cell = get_cell(area.lat, area.lon)
         self._cell_by_subscriber[subscriber] = cell
-        self._areas_by_cell[cell][subscriber] = (area.lat, area.lon, area.r)
+        self._areas_by_cell[cell][subscriber] = (area.lat, area.lon, area.r / METERS_PER_DEGREE)
 
     def remove_subscriber(self, subscriber: Subscriber) -> None:
         if cell := self._cell_by_subscriber.pop(subscriber, None):
@@ -80,12 +80,14 @@ class SubscriberIndex:
 
     def find_subscribers(self, lat: float, lon: float) -> list[Subscriber]:
         """Return the subscribers whose area contains the point."""
+        # The distance is computed inline, since this runs for thousands of subscribers a push.
+        lon_scale = math.cos(math.radians(lat))
         return [
             subscriber
             for cell in get_nearby_cells(lat, lon) & self._areas_by_cell.keys()
-            for subscriber, (area_lat, area_lon, radius_m) in self._areas_by_cell[cell].items()
-            if abs(area_lat - lat) * METERS_PER_DEGREE <= radius_m
-            and get_distance_m(area_lat, area_lon, lat, lon) <= radius_m
+            for subscriber, (area_lat, area_lon, radius_deg) in self._areas_by_cell[cell].items()
+            if math.hypot(area_lat - lat, ((area_lon - lon + 180) % 360 - 180) * lon_scale)
+            <= radius_deg
         ]
 
 

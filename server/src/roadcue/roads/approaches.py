@@ -2,11 +2,13 @@
 
 import asyncio
 import math
+import os
 from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
 import shapely
+from anyio import to_process
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -23,6 +25,7 @@ from roadcue.roads.segments import SegmentIndex
 from roadcue.roads.snapping import snap_target
 
 SEGMENT_TOLERANCE_M = 0.5
+LOWEST_PROCESS_PRIORITY = 19
 
 
 @dataclass(frozen=True)
@@ -34,11 +37,18 @@ class ApproachTarget:
 
 
 async def build_approach_map(
-    session: AsyncSession, targets: Sequence[ApproachTarget]
+    session: AsyncSession, targets: Sequence[ApproachTarget], *, use_subprocess: bool = False
 ) -> ApproachMap | None:
-    """Return the approach map of `targets`, or None when none of them lies on a mapped road."""
+    """Return the approach map of `targets`, or None when none of them lies on a mapped road.
+
+    An API worker sets `use_subprocess`, since a thread would take the GIL from its event loop.
+    """
     ways = await load_nearby_ways(session, targets) if targets else []
-    return await asyncio.to_thread(compute_approach_map, ways, targets) if ways else None
+    if not ways:
+        return None
+    if use_subprocess:
+        return await to_process.run_sync(compute_approach_map_at_low_priority, ways, targets)
+    return await asyncio.to_thread(compute_approach_map, ways, targets)
 
 
 async def load_nearby_ways(session: AsyncSession, targets: Sequence[ApproachTarget]) -> list[Way]:
@@ -61,6 +71,13 @@ async def load_nearby_ways(session: AsyncSession, targets: Sequence[ApproachTarg
         .order_by(Road.id)
     )
     return [Way(*row) for row in rows]
+
+
+def compute_approach_map_at_low_priority(
+    ways: Sequence[Way], targets: Sequence[ApproachTarget]
+) -> ApproachMap | None:
+    os.setpriority(os.PRIO_PROCESS, 0, LOWEST_PROCESS_PRIORITY)
+    return compute_approach_map(ways, targets)
 
 
 def compute_approach_map(
