@@ -28,7 +28,8 @@ export function EventDetail({ event }: EventDetailProps): ReactElement {
   const position = useAppStore('drive', (state) => state.position);
   const isOffline = useAppStore('events', ({ status }) => status === 'offline');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
+  // Fixed at the tap: a pending report can merge into another event while the dialog is open.
+  const [deletedEventId, setDeletedEventId] = useState<string | null>(null);
   const distanceM = position && getDistanceM(position, event);
   const facts = [
     formatAuthor(event, translations),
@@ -86,14 +87,14 @@ export function EventDetail({ event }: EventDetailProps): ReactElement {
           label={common.delete}
           variant="danger"
           icon="trash-outline"
-          onPress={() => setIsDeleting(true)}
+          onPress={() => setDeletedEventId(event.id)}
         />
       ) : (
         <VoteButtons event={event} distanceM={distanceM} />
       )}
       <DeleteEventDialog
-        eventId={isDeleting ? event.id : null}
-        onClose={() => setIsDeleting(false)}
+        eventId={deletedEventId}
+        onClose={() => setDeletedEventId(null)}
         onDeleted={goBack}
       />
     </>
