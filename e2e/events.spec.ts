@@ -153,3 +153,14 @@ test('“Still there?” after passing an event confirms it', async ({ openDrive
 
   await expect.poll(() => server.fetchEvents(event)).toMatchObject([{ confirms: 1 }]);
 });
+
+test('a reported event receives its approach paths', async ({ openDriver, server }) => {
+  const driver = await openDriver();
+  const position = await driver.getPoseAhead(300);
+
+  await server.reportEvent(`author-${driver.email}`, { type: 'hazard', ...position });
+
+  await expect
+    .poll(async () => (await server.fetchEvents(position))[0].approaches, { timeout: 30_000 })
+    .not.toBeNull();
+});

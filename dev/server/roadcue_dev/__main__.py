@@ -41,4 +41,5 @@ def serve_web_export(port: int, directory: Path) -> None:
     uvicorn.run(app, port=port, log_level="warning")
 
 
-commands()
+if __name__ == "__main__":
+    commands()
