@@ -26,7 +26,7 @@ export function MapFailureNotice({ insets, onRetry }: MapFailureNoticeProps): Re
         <Text role="heading" size="subtitle" weight="bold" isCentered>
           {drive.mapFailed.title}
         </Text>
-        <Text size="label" color="foregroundMuted" isCentered>
+        <Text size="label" color="foregroundMuted" isCentered style={styles.message}>
           {drive.mapFailed.message}
         </Text>
         <Button label={common.retry} variant="secondary" size="medium" onPress={onRetry} />
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xxl,
   },
+  message: { paddingHorizontal: SPACING.lg },
   topSpacer: { flex: 3 },
   bottomSpacer: { flex: 1 },
 });
