@@ -9,8 +9,6 @@ jest.mock('@react-native-community/netinfo', () => ({
 
 const API_URL = 'https://api.example.com';
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('createNetworkProvider', () => {
   it('probes our own server for reachability', async () => {
     createNetworkProvider(API_URL);
@@ -38,7 +36,8 @@ describe('createNetworkProvider', () => {
   });
 
   it('sends the token in the WebSocket handshake', () => {
-    const WebSocketMock = jest.spyOn(globalThis, 'WebSocket').mockImplementation(() => ({}));
+    const WebSocketMock = jest.fn();
+    globalThis.WebSocket = WebSocketMock;
     const headers = { Authorization: 'Bearer token' };
 
     createNetworkProvider(API_URL).createWebSocket('wss://api.example.com/ws', headers);
