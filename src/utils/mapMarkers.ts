@@ -5,7 +5,7 @@ import type { MapMarker, MapViewport } from '../platform/mapView';
 import type { NearbyEvent } from '../stores/eventStore';
 import type { Camera } from '../types/api';
 import type { BoundingBox, Coordinates } from '../types/geo';
-import { getDistanceM } from '../engine/geometry/spherical';
+import { getDistanceM, RADIANS_PER_DEGREE } from '../engine/geometry/spherical';
 
 const MAX_MARKER_COUNT = 199; // With the destination marker, a map mounts at most 200.
 const MAX_EVENT_MARKER_COUNT = 80;
@@ -24,7 +24,7 @@ export function snapToRegionGrid(coordinateDeg: number): number {
 
 /** Returns the area whose markers a map that follows the car needs. */
 export function getRegionAround({ lat, lon }: Coordinates): MapViewport {
-  const lonRadiusDeg = FOLLOW_REGION_RADIUS_DEG / Math.cos((lat * Math.PI) / 180);
+  const lonRadiusDeg = FOLLOW_REGION_RADIUS_DEG / Math.cos(lat * RADIANS_PER_DEGREE);
   return {
     zoom: FOLLOW_REGION_ZOOM,
     bounds: {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenRoutePreview } from '../../hooks/useOpenRoutePreview';
 import { useServices } from '../../hooks/useServices';
 import { useTranslations } from '../../hooks/useTranslations';
+import { MAX_QUERY_LENGTH } from '../../services/navigation/createNavigationService';
 import { SPACING } from '../../theme';
 import type { Destination } from '../../types/navigation';
 import { goBack } from '../../utils/goBack';
@@ -12,8 +13,6 @@ import { Icon, IconButton, Screen, TextField } from '../ui';
 import { SavedPlaceEditor } from './SavedPlaceEditor';
 import { SearchResults } from './SearchResults';
 import { SearchSuggestions, type SavedPlaceName } from './SearchSuggestions';
-
-const MAX_QUERY_LENGTH = 200;
 
 export function SearchScreen(): ReactElement {
   const { destinations } = useServices();

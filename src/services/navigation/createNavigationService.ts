@@ -6,7 +6,7 @@ import type { DestinationService } from './createDestinationService';
 import type { GuidanceService } from './createGuidanceService';
 import { requestRoutes } from './routeRequests';
 
-const MAX_QUERY_LENGTH = 200;
+export const MAX_QUERY_LENGTH = 200;
 /** Ranking needs no more than 100 m, so a search does not reveal the exact position. */
 const SEARCH_POSITION_DECIMALS = 3;
 
